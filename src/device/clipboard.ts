@@ -1,0 +1,11 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from '@/services/types';
+
+export const clipboard: Clipboard = {
+  getText: () => getStringAsync(),
+
+  async setText(text) {
+    await setStringAsync(text);
+  },
+};
