@@ -12,7 +12,7 @@ import {
   unitSchema,
 } from './entitySchemas';
 import { LIMITS } from './limits';
-import type { BoardDocument } from './types';
+import type { BoardDocument, Snapshot } from './types';
 
 export type ValidationResult = { ok: true; document: BoardDocument } | { ok: false; violation: Violation };
 
@@ -25,17 +25,30 @@ const documentSchema = z.object({
   markers: createListSchema(markerSchema, LIMITS.markerCount),
   units: createListSchema(unitSchema, LIMITS.unitCount),
   pilots: createListSchema(pilotSchema, LIMITS.unitCount),
-  snapshots: createListSchema(snapshotSchema, SNAPSHOT_COUNT),
+  snapshots: createListSchema(z.unknown(), SNAPSHOT_COUNT),
   meta: matchMetaSchema.nullable(),
 });
+
+function createFailure(error: z.ZodError, parentPath: Violation['path']): ValidationResult {
+  const [issue] = error.issues;
+  const violation = { path: [...parentPath, ...issue.path], constraint: getIssueConstraint(issue) };
+  return { ok: false, violation };
+}
 
 /** Returns `value` as a document without its unknown fields, or the first violation in it. */
 export function validateDocument(value: unknown): ValidationResult {
   const result = documentSchema.safeParse(value);
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    return { ok: false, violation: { path: issue.path, constraint: getIssueConstraint(issue) } };
+  if (!result.success) return createFailure(result.error, []);
+
+  // zod collects every issue of a list, and 2 MB of invalid snapshots hold hundreds of thousands.
+  const snapshots: Snapshot[] = [];
+  for (const [index, json] of result.data.snapshots.entries()) {
+    const snapshotResult = snapshotSchema.safeParse(json);
+    if (!snapshotResult.success) return createFailure(snapshotResult.error, ['snapshots', index]);
+    snapshots.push(snapshotResult.data);
   }
-  const violation = findIntegrityViolation(result.data);
-  return violation ? { ok: false, violation } : { ok: true, document: result.data };
+
+  const document = { ...result.data, snapshots };
+  const violation = findIntegrityViolation(document);
+  return violation ? { ok: false, violation } : { ok: true, document };
 }
