@@ -18,8 +18,9 @@ export function encodeBase64(bytes: Uint8Array): string {
 
 export function decodeBase64(base64: string): Uint8Array {
   const binaryString = atob(base64);
-  const bytes = new Uint8Array(binaryString.length);
-  for (let index = 0; index < binaryString.length; index += 1) bytes[index] = binaryString.charCodeAt(index);
+  const byteCount = binaryString.length;
+  const bytes = new Uint8Array(byteCount);
+  for (let index = 0; index < byteCount; index += 1) bytes[index] = binaryString.charCodeAt(index);
   return bytes;
 }
 

@@ -48,12 +48,16 @@ function extractSnapshots(document: BoardDocument, firstIndex: number, lastIndex
   };
 }
 
-/** A range without a snapshot yields the current position, as on a board with no recorded step. */
+/** A range without a snapshot yields the one before it, else the first one, else the current position. */
 function extractTurns(document: BoardDocument, { firstTurn, lastTurn }: TurnRange): BoardDocument {
-  const isInRange = document.snapshots.map(({ turn }) => turn >= firstTurn && turn <= lastTurn);
-  return isInRange.includes(true)
-    ? extractSnapshots(document, isInRange.indexOf(true), isInRange.lastIndexOf(true))
-    : extractCurrentPosition(document);
+  const { snapshots } = document;
+  if (snapshots.length === 0) return extractCurrentPosition(document);
+  const firstIndex = snapshots.findLastIndex(({ turn }) => turn < firstTurn) + 1;
+  const lastIndex = Math.max(
+    0,
+    snapshots.findLastIndex(({ turn }) => turn <= lastTurn),
+  );
+  return extractSnapshots(document, Math.min(firstIndex, lastIndex), lastIndex);
 }
 
 function extractScope(document: BoardDocument, scope: ExportScope): BoardDocument {
