@@ -7,7 +7,7 @@ const POINTER_PATTERN = /^parts:(\d+):(\d+)$/;
 const PART_KEY_PATTERN = /^part:(\d+):\d+:(.+)$/s;
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
-/** Storage for JSON values of any length. Calls must not overlap. */
+/** Storage for JSON objects of any length. Calls must not overlap. */
 export interface SplitStorage extends KeyValueStorage {
   /** Removes the parts that an interrupted write left, except those of keys for which `isKeyBusy` holds. */
   removeOrphanedParts: (isKeyBusy: (key: string) => boolean) => Promise<void>;
@@ -108,7 +108,10 @@ export function createSplitStorage(storage: KeyValueStorage): SplitStorage {
     const parts = await listParts();
     for (const key of new Set(parts.map((part) => part.ownerKey))) {
       if (isKeyBusy(key)) continue;
-      const pointer = parsePointer(await storage.getItem(key));
+      const row = await storage.getItem(key);
+      const pointer = parsePointer(row);
+      const hasCorruptPointer = row !== null && !pointer && !row.startsWith('{');
+      if (hasCorruptPointer) continue;
       await removeParts(
         parts.filter((part) => part.ownerKey === key && part.generation !== pointer?.generation),
       );
