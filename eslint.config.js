@@ -96,6 +96,8 @@ module.exports = defineConfig([
   },
   {
     files: ['src/domain/**/*.ts'],
-    rules: { 'no-restricted-imports': ['error', { paths: ['date-fns'], patterns: ['react*', 'expo*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: ['date-fns'], patterns: ['react*', 'expo', 'expo-*'] }],
+    },
   },
 ]);

@@ -49,3 +49,11 @@ export function searchSummaries(summaries: BoardSummary[], query: string): Board
     return words.every((word) => text.includes(word));
   });
 }
+
+/** Returns the match logs among `summaries`, most recently played first. */
+export function listMatchLogs(summaries: BoardSummary[]): BoardSummary[] {
+  const getPlayedTime = (summary: BoardSummary): number => Date.parse(summary.match?.playedOn ?? '');
+  return summaries
+    .filter((summary) => summary.match)
+    .sort((first, second) => getPlayedTime(second) - getPlayedTime(first));
+}

@@ -73,14 +73,14 @@ export const markerSchema = z.object({
   label: labelSchema,
 });
 
-const rangeBandSchema = z
+export const rangeBandSchema = z
   .object({ label: labelSchema, minIn: rangeSchema, maxIn: rangeSchema })
   .refine((band) => band.minIn <= band.maxIn, {
     path: ['maxIn'],
     ...withConstraint({ kind: 'rule', rule: 'rangeOrder' }),
   });
 
-const effectAreaSchema = z
+export const effectAreaSchema = z
   .object({
     label: labelSchema,
     shape: z.enum(['circle', 'cone']),

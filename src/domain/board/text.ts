@@ -14,8 +14,12 @@ export function appendNameSuffix(name: string, suffix: string): string {
   return truncateText(name, LIMITS.nameLength.max - countCharacters(suffix)).trimEnd() + suffix;
 }
 
-/** Returns `baseName` with the lowest number from `firstNumber` that is not among `existingNames`. */
-export function createNumberedName(baseName: string, existingNames: string[], firstNumber = 1): string {
-  const name = appendNameSuffix(baseName, ` ${firstNumber}`);
-  return existingNames.includes(name) ? createNumberedName(baseName, existingNames, firstNumber + 1) : name;
+/** Returns `name` when it is not among `existingNames`, otherwise `name` with the next free number. */
+export function createUniqueName(name: string, existingNames: string[]): string {
+  const baseName = name.replace(/ \d+$/, '');
+  let uniqueName = name;
+  for (let number = 2; existingNames.includes(uniqueName); number += 1) {
+    uniqueName = appendNameSuffix(baseName, ` ${number}`);
+  }
+  return uniqueName;
 }

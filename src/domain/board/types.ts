@@ -16,6 +16,7 @@ export type Board = z.infer<typeof boardSchema>;
 export type BoardSize = Pick<Board, 'widthIn' | 'heightIn'>;
 export type TerrainPiece = z.infer<typeof terrainPieceSchema>;
 export type HeightClass = TerrainPiece['heightClass'];
+export const HEIGHT_CLASSES: HeightClass[] = ['low', 'medium', 'tall'];
 export type Marker = z.infer<typeof markerSchema>;
 export type UnitProfile = z.infer<typeof unitProfileSchema>;
 export type UnitType = UnitProfile['type'];
@@ -24,6 +25,7 @@ export type EffectArea = UnitProfile['effectAreas'][number];
 export type UnitTemplate = z.infer<typeof unitTemplateSchema>;
 export type Unit = z.infer<typeof unitSchema>;
 export type Side = Unit['side'];
+export const SIDES: Side[] = ['A', 'B'];
 export type Base = Pick<Unit, 'x' | 'y' | 'baseRadiusIn'>;
 export type Pilot = z.infer<typeof pilotSchema>;
 export type DialStep = Pilot['dialSteps'][number];
@@ -32,6 +34,7 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 export type UnitState = Snapshot['units'][number];
 export type MatchMeta = z.infer<typeof matchMetaSchema>;
 export type MatchResult = MatchMeta['result'];
+export const MATCH_RESULTS: MatchResult[] = ['win', 'loss', 'draw', 'unfinished'];
 
 /** What stands on the table at one moment. */
 export interface BoardPosition {

@@ -68,3 +68,7 @@ export function intersectBounds(first: Bounds, second: Bounds): Bounds | null {
   const maxY = Math.min(first.maxY, second.maxY);
   return minX < maxX && minY < maxY ? { minX, minY, maxX, maxY } : null;
 }
+
+export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
+  return x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
+}

@@ -14,6 +14,7 @@ export function clamp(value: number, min: number, max: number): number {
 
 /** Rounds `value` to the 3 decimals that documents store. Adding 0 turns -0 into 0. */
 export function roundStored(value: number): number {
+  'worklet';
   return Math.round(value * 1000) / 1000 + 0;
 }
 
@@ -23,6 +24,7 @@ export function roundPoint(point: Point): Point {
 
 /** Returns `angleDeg` in [0, 360), rounded to 3 decimals. */
 export function normalizeAngle(angleDeg: number): number {
+  'worklet';
   return roundStored(((angleDeg % 360) + 360) % 360) % 360;
 }
 
@@ -59,6 +61,7 @@ export function isSamePoint(first: Point, second: Point): boolean {
 
 /** Returns the direction from `start` to `end` in degrees clockwise from up. */
 export function measureBearing(start: Point, end: Point): number {
+  'worklet';
   return normalizeAngle((Math.atan2(end.x - start.x, start.y - end.y) * 180) / Math.PI);
 }
 

@@ -25,6 +25,7 @@ export function truncateHistory(document: BoardDocument, snapshotIndex: number):
   // Pilots are unit values and not versioned, so a mech keeps its pilot even where no dial was recorded.
   const units = position.units.map((unit) => ({
     ...unit,
+    waypoints: undefined,
     pilotId: getById(document.units, unit.id).pilotId,
   }));
   const pilots = document.pilots

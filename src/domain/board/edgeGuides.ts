@@ -1,0 +1,41 @@
+import { getShapes } from './shapes';
+import type { BoardPosition, BoardSize } from './types';
+import { getBoundsCenter, getPointBounds } from '../geometry/bounds';
+import type { Outline } from '../geometry/outline';
+import type { Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
+
+/** A measurement from a table edge (`start`) to a shape (`end`). */
+export interface EdgeGuide extends Segment {
+  distanceIn: number;
+}
+
+const MIN_GUIDE_LENGTH_IN = 0.001;
+
+function getAxisGuide(points: Point[], axis: 'x' | 'y', boardLengthIn: number): EdgeGuide {
+  const values = points.map((point) => point[axis]);
+  const lowGapIn = Math.min(...values);
+  const highGapIn = boardLengthIn - Math.max(...values);
+  const isLowEdgeNearer = lowGapIn <= highGapIn;
+  const extremeValue = isLowEdgeNearer ? lowGapIn : Math.max(...values);
+  const nearestPoints = points.filter((point) => Math.abs(point[axis] - extremeValue) < MIN_GUIDE_LENGTH_IN);
+  const end = getBoundsCenter(getPointBounds(nearestPoints));
+  return {
+    start: { ...end, [axis]: isLowEdgeNearer ? 0 : boardLengthIn },
+    end,
+    distanceIn: Math.min(lowGapIn, highGapIn),
+  };
+}
+
+/** Returns the distances from the two nearest table edges to a polygon's outline or a circle's centre. */
+export function getEdgeGuides(outline: Outline, board: BoardSize): EdgeGuide[] {
+  const points = outline.kind === 'circle' ? [outline.center] : outline.vertices;
+  return [getAxisGuide(points, 'x', board.widthIn), getAxisGuide(points, 'y', board.heightIn)].filter(
+    (guide) => guide.distanceIn >= MIN_GUIDE_LENGTH_IN,
+  );
+}
+
+/** Returns the guides of every terrain piece and marker, from which a real table can be set up. */
+export function getLayoutGuides(position: BoardPosition): EdgeGuide[] {
+  return getShapes(position).flatMap((shape) => getEdgeGuides(getOutline(shape.geometry), position.board));
+}
