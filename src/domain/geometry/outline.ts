@@ -1,6 +1,6 @@
 import { getBoundsCenter, getBoundsCorners, getCircleBounds, getPointBounds, type Bounds } from './bounds';
 import { measureDistance, rotatePoint, type Point } from './point';
-import { getRingEdges, measureDistanceToSegment } from './segment';
+import { measureDistanceToRing } from './segment';
 
 export type ShapeKind = 'rect' | 'circle' | 'polygon';
 
@@ -58,7 +58,7 @@ export function measureDistanceToOutline(point: Point, outline: Outline): number
   if (outline.kind === 'circle')
     return Math.max(0, measureDistance(point, outline.center) - outline.radiusIn);
   if (isPointInPolygon(point, outline.vertices)) return 0;
-  return Math.min(...getRingEdges(outline.vertices).map((edge) => measureDistanceToSegment(point, edge)));
+  return measureDistanceToRing(point, outline.vertices);
 }
 
 /** Returns the radius of the largest circle about `point` inside `outline`, which is 0 for a point outside. */
@@ -66,5 +66,5 @@ export function measureDepthInOutline(point: Point, outline: Outline): number {
   if (outline.kind === 'circle')
     return Math.max(0, outline.radiusIn - measureDistance(point, outline.center));
   if (!isPointInPolygon(point, outline.vertices)) return 0;
-  return Math.min(...getRingEdges(outline.vertices).map((edge) => measureDistanceToSegment(point, edge)));
+  return measureDistanceToRing(point, outline.vertices);
 }

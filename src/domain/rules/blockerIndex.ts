@@ -1,7 +1,7 @@
 import type { TerrainPiece } from '../board/types';
 import { expandBounds, type Bounds } from '../geometry/bounds';
 import { getOutline, getOutlineBounds, type Outline } from '../geometry/outline';
-import { TOLERANCE_IN, type Point } from '../geometry/point';
+import { addPoints, measureDistance, subtractPoints, TOLERANCE_IN, type Point } from '../geometry/point';
 import { doSegmentsIntersect, measureDistanceToSegment, type Segment } from '../geometry/segment';
 
 /** A terrain piece that blocks line of sight. `bounds` includes the tolerance. */
@@ -26,11 +26,18 @@ export function buildBlockerIndex(terrain: TerrainPiece[]): BlockerIndex {
   });
 }
 
+/** Returns the distance from `point` to `bounds`, which is a cheap lower bound of that to their blocker. */
+export function measureDistanceToBounds({ x, y }: Point, bounds: Bounds): number {
+  const deltaX = Math.max(bounds.minX - x, 0, x - bounds.maxX);
+  const deltaY = Math.max(bounds.minY - y, 0, y - bounds.maxY);
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
 /**
  * Intersects every edge with the line through `segment`. A crossing on the segment is a hit, and an odd
  * number of crossings before its start means that it lies inside the polygon.
  */
-function doesSegmentTouchPolygon(segment: Segment, vertices: Point[]): boolean {
+function findPolygonOccluder(segment: Segment, vertices: Point[]): Segment | null {
   const { start, end } = segment;
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
@@ -54,7 +61,7 @@ function doesSegmentTouchPolygon(segment: Segment, vertices: Point[]): boolean {
     } else if (offset < minOffset) {
       if (previousOffset < minOffset) continue;
     } else if (doSegmentsIntersect(segment, { start: previous, end: vertex })) {
-      return true;
+      return { start: previous, end: vertex };
     }
     if (offset > lineOffset === previousOffset > lineOffset) continue;
 
@@ -63,13 +70,25 @@ function doesSegmentTouchPolygon(segment: Segment, vertices: Point[]): boolean {
       (previous.x + (vertex.x - previous.x) * edgeFraction - start.x) * deltaX +
       (previous.y + (vertex.y - previous.y) * edgeFraction - start.y) * deltaY;
     if (crossingOffset < -tolerance) isInside = !isInside;
-    else if (crossingOffset <= squaredLength + tolerance) return true;
+    else if (crossingOffset <= squaredLength + tolerance) return { start: previous, end: vertex };
   }
-  return isInside;
+  return isInside ? segment : null;
 }
 
-/** Returns whether `segment` crosses, touches or lies inside `blocker`. */
-export function isSegmentBlockedBy(segment: Segment, { bounds, outline }: Blocker): boolean {
+/** The occluder of a circle is its diameter at a right angle to `segment`. */
+function findCircleOccluder(segment: Segment, center: Point, radiusIn: number): Segment | null {
+  if (measureDistanceToSegment(center, segment) > radiusIn + TOLERANCE_IN) return null;
+  const { start, end } = segment;
+  const scale = radiusIn / measureDistance(start, end);
+  const offset = { x: (end.y - start.y) * scale, y: (start.x - end.x) * scale };
+  return { start: subtractPoints(center, offset), end: addPoints(center, offset) };
+}
+
+/**
+ * Returns null unless `segment` crosses, touches or lies inside `blocker`. Otherwise returns an occluder: a
+ * segment within the blocker that nearby sight segments are likely to cross.
+ */
+export function findOccluder(segment: Segment, { bounds, outline }: Blocker): Segment | null {
   const { start, end } = segment;
   if (
     (start.x < bounds.minX && end.x < bounds.minX) ||
@@ -77,9 +96,9 @@ export function isSegmentBlockedBy(segment: Segment, { bounds, outline }: Blocke
     (start.y < bounds.minY && end.y < bounds.minY) ||
     (start.y > bounds.maxY && end.y > bounds.maxY)
   ) {
-    return false;
+    return null;
   }
   return outline.kind === 'circle'
-    ? measureDistanceToSegment(outline.center, segment) <= outline.radiusIn + TOLERANCE_IN
-    : doesSegmentTouchPolygon(segment, outline.vertices);
+    ? findCircleOccluder(segment, outline.center, outline.radiusIn)
+    : findPolygonOccluder(segment, outline.vertices);
 }
