@@ -1,4 +1,4 @@
-import { getLastUnitStates, type UnitStates } from './unitStates';
+import { clearWaypoints, getLastUnitStates, type UnitStates } from './unitStates';
 import { LIMITS } from '../board/limits';
 import { getById } from '../board/lookup';
 import type { BoardDocument, Unit } from '../board/types';
@@ -54,8 +54,6 @@ export function pinWaypoint(document: BoardDocument, unitId: string): BoardDocum
 export function resetMove(document: BoardDocument, unitId: string): BoardDocument {
   const start = getLastUnitStates(document.snapshots).get(unitId);
   if (!start) return document;
-  return updateUnit(moveUnit(document, unitId, start), unitId, {
-    facingDeg: start.facingDeg,
-    waypoints: undefined,
-  });
+  const unit = { ...clearWaypoints(getById(document.units, unitId)), facingDeg: start.facingDeg };
+  return moveUnit(updateUnit(document, unitId, unit), unitId, start);
 }

@@ -1,5 +1,5 @@
 import { canEndStep, DEPLOYMENT, getCurrentTurnStep, isGameOver, type TurnStep } from './turnStep';
-import { captureUnitState, getLastUnitStates, hasStateChanged } from './unitStates';
+import { captureUnitState, clearWaypoints, getLastUnitStates, hasStateChanged } from './unitStates';
 import { LIMITS } from '../board/limits';
 import type { BoardDocument, EditContext, Snapshot, TerrainPiece, UnitState } from '../board/types';
 
@@ -45,7 +45,7 @@ function closeStep(openDocument: BoardDocument, next: TurnStep, context: EditCon
   return {
     ...document,
     board: { ...board, currentTurn: next.turn, currentStep: next.step, currentNote: undefined },
-    units: document.units.map((unit) => (unit.waypoints ? { ...unit, waypoints: undefined } : unit)),
+    units: document.units.map(clearWaypoints),
     snapshots: [...document.snapshots, snapshot],
   };
 }

@@ -11,7 +11,7 @@ function getTurnStepAfter(document: BoardDocument, snapshotIndex: number): TurnS
   if (isLast && isGameOver(document)) return { turn, step };
 
   const next = isLast ? getCurrentTurnStep(document.board) : document.snapshots[snapshotIndex + 1];
-  const closedTurn = next.turn > turn || step === LIMITS.step.max;
+  const closedTurn = (step > 0 && next.turn > turn) || step === LIMITS.step.max;
   return closedTurn ? { turn: turn + 1, step: 1 } : { turn, step: step + 1 };
 }
 

@@ -67,6 +67,11 @@ export function captureUnitState(position: BoardPosition, unit: Unit): UnitState
   };
 }
 
+/** Returns `unit` itself when it has no waypoints, so that it still equals its previous value. */
+export function clearWaypoints(unit: Unit): Unit {
+  return unit.waypoints ? { ...unit, waypoints: undefined } : unit;
+}
+
 /** Returns whether a snapshot must list `state`: the unit is new, changed or has waypoints. */
 export function hasStateChanged(state: UnitState, previousState: UnitState | undefined): boolean {
   return (
