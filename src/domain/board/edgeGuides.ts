@@ -1,7 +1,7 @@
 import { getShapes } from './shapes';
 import type { BoardPosition, BoardSize } from './types';
 import { getBoundsCenter, getPointBounds } from '../geometry/bounds';
-import type { Outline } from '../geometry/outline';
+import { getOutline, type Outline } from '../geometry/outline';
 import type { Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 

@@ -17,9 +17,9 @@ import {
   TOLERANCE_IN,
   type Point,
 } from '../geometry/point';
-import { measureEdgeDistance } from '../rules/range';
 
 const CANDIDATE_SPACING_IN = 1;
+/** Preferred distance between bases. A crowded zone is filled without it. */
 const UNIT_GAP_IN = 1;
 /** Distance from its table edge at which a side without a zone deploys. */
 const DEFAULT_DEPLOYMENT_DEPTH_IN = 3;
@@ -40,8 +40,11 @@ function getDeploymentCenter(position: BoardPosition, side: Side): Point {
   };
 }
 
-/** Returns a grid of the valid centres for a base of `baseRadiusIn`, nearest to `anchor` first. */
-function listCandidates(board: BoardSize, baseRadiusIn: number, anchor: Point): Point[] {
+/**
+ * Returns a grid of the valid centres for a base of `baseRadiusIn`, nearest to `anchor` first. Side B breaks
+ * ties in reverse order, so that equal squads deploy point-symmetrically on a symmetric map.
+ */
+function listCandidates(board: BoardSize, side: Side, baseRadiusIn: number, anchor: Point): Point[] {
   const { minX, minY, maxX, maxY } = getBaseRange(board, baseRadiusIn);
   const candidates: (Point & { distanceIn: number })[] = [];
   for (let y = minY; y <= maxY; y += CANDIDATE_SPACING_IN) {
@@ -49,6 +52,7 @@ function listCandidates(board: BoardSize, baseRadiusIn: number, anchor: Point): 
       candidates.push({ x, y, distanceIn: measureDistance({ x, y }, anchor) });
     }
   }
+  if (side === 'B') candidates.reverse();
   return candidates.sort((first, second) => first.distanceIn - second.distanceIn);
 }
 
@@ -68,17 +72,20 @@ export function findFreePosition(
 
   const isInZone = (point: Point): boolean =>
     zones.some((zone) => measureDepthInOutline(point, zone) >= baseRadiusIn - TOLERANCE_IN);
-  const isClearOfUnits = (point: Point): boolean =>
-    position.units.every((unit) => measureEdgeDistance(unit, { ...point, baseRadiusIn }) >= UNIT_GAP_IN);
-  const isFree = (point: Point): boolean =>
-    isClearOfUnits(point) &&
+  const isClearOfUnits = (point: Point, gapIn: number): boolean =>
+    position.units.every(
+      (unit) => measureDistance(unit, point) >= unit.baseRadiusIn + baseRadiusIn + gapIn - TOLERANCE_IN,
+    );
+  const isFree = (point: Point, gapIn: number): boolean =>
+    isClearOfUnits(point, gapIn) &&
     obstacles.every((outline) => measureDistanceToOutline(point, outline) > baseRadiusIn);
 
-  const candidates = listCandidates(position.board, baseRadiusIn, anchor);
+  const candidates = listCandidates(position.board, side, baseRadiusIn, anchor);
   const freePoint =
-    candidates.find((point) => isInZone(point) && isFree(point)) ??
-    candidates.find(isFree) ??
-    candidates.find(isClearOfUnits);
+    candidates.find((point) => isInZone(point) && isFree(point, UNIT_GAP_IN)) ??
+    candidates.find((point) => isInZone(point) && isFree(point, 0)) ??
+    candidates.find((point) => isFree(point, UNIT_GAP_IN)) ??
+    candidates.find((point) => isClearOfUnits(point, 0));
   return roundPoint(freePoint ?? clampToBoard(anchor, baseRadiusIn, position.board));
 }
 

@@ -16,9 +16,9 @@ export function appendNameSuffix(name: string, suffix: string): string {
 
 /** Returns `name` when it is not among `existingNames`, otherwise `name` with the next free number. */
 export function createUniqueName(name: string, existingNames: string[]): string {
-  const baseName = name.replace(/ \d+$/, '');
+  const [, baseName = name, lastNumber = '1'] = /^(.*) (\d{1,6})$/.exec(name) ?? [];
   let uniqueName = name;
-  for (let number = 2; existingNames.includes(uniqueName); number += 1) {
+  for (let number = Number(lastNumber) + 1; existingNames.includes(uniqueName); number += 1) {
     uniqueName = appendNameSuffix(baseName, ` ${number}`);
   }
   return uniqueName;
