@@ -21,7 +21,7 @@ export interface ExportFile {
   bytes: Uint8Array;
 }
 
-/** The system share sheet. Cancelling it resolves like success. No temporary file is left behind. */
+/** The system share sheet. Cancelling it resolves like success. Its temporary file is gone by the next launch. */
 export interface ShareSheet {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: ExportFile) => Promise<void>;

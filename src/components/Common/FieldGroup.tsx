@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/constants/designTokens';
+
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Puts a field label above a control that has none of its own. */
+export function FieldGroup({ label, style, children }: Props): ReactNode {
+  return (
+    <View style={[styles.group, style]}>
+      <AppText variant="overline">{label}</AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs },
+});
