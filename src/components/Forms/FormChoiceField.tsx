@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { ChoiceField, type ChoiceFieldProps } from '@/components/Common/ChoiceField';
+
+import type { FieldBinding } from './useTypedField';
+
+type Props<Values extends FieldValues> = FieldBinding<Values> &
+  Omit<ChoiceFieldProps<string>, 'value' | 'onChange'>;
+
+export function FormChoiceField<Values extends FieldValues>({
+  control,
+  name,
+  ...fieldProps
+}: Props<Values>): ReactNode {
+  const { value, onChange } = useController({ control, name }).field;
+  return <ChoiceField<string> {...fieldProps} value={value} onChange={onChange} />;
+}
