@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { expandBounds, intersectBounds, type Bounds } from '@/domain/geometry/bounds';
+import { getViewportBounds } from '@/domain/view/camera';
+
+import { useProjection } from './ProjectionContext';
+
+/** Points drawn beyond each side of the viewport, which a pan reveals before the layers are redrawn. */
+export const OVERSCAN_PT = 96;
+
+interface Props {
+  /** The screen area that `children` cover. */
+  bounds: Bounds;
+  /** Room around `bounds` for strokes. 0 cuts the drawing at `bounds`. */
+  strokeMarginPt?: number;
+  /** Describes the drawing to screen readers. */
+  label?: string;
+  children: ReactNode;
+}
+
+/** An `<Svg>` in screen coordinates. Each is one bitmap on Android, so it is cut to the viewport. */
+export function SvgLayer({ bounds, strokeMarginPt = 4, label, children }: Props): ReactNode {
+  const { viewport, magnification } = useProjection();
+  const area = intersectBounds(
+    expandBounds(bounds, strokeMarginPt),
+    expandBounds(getViewportBounds(viewport), OVERSCAN_PT),
+  );
+  if (!area) return null;
+
+  const left = Math.floor(area.minX);
+  const top = Math.floor(area.minY);
+  const width = Math.ceil(area.maxX) - left;
+  const height = Math.ceil(area.maxY) - top;
+  const frame = {
+    left: left * magnification,
+    top: top * magnification,
+    width: width * magnification,
+    height: height * magnification,
+  };
+
+  return (
+    <View
+      accessible={Boolean(label)}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      style={[styles.layer, frame]}
+    >
+      <Svg width="100%" height="100%" viewBox={`${left} ${top} ${width} ${height}`} fill="none">
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute' },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { getBoardBounds } from '@/domain/board/boardArea';
+import type { BoardPosition, Unit } from '@/domain/board/types';
+import { containsPoint, expandBounds, intersectBounds } from '@/domain/geometry/bounds';
+import { getViewportBounds, toScreenBounds, toScreenPoint } from '@/domain/view/camera';
+import { placeLabels } from '@/domain/view/labelPlacement';
+
+import { listLabelCandidates, type LabelAnchor } from './labelAnchors';
+import { LabelBox, measureLabel } from './LabelBox';
+import { useDraggedUnitId } from '../gestures/DragContext';
+import { DragFollower } from '../gestures/DragFollower';
+import { useProjection } from '../ProjectionContext';
+import { listLabelObstacles } from './labelObstacles';
+
+const EDGE_TOLERANCE_PT = 4;
+
+export interface BoardLabel {
+  text: string;
+  color: string;
+  anchor: LabelAnchor;
+  /** The label moves with this unit during a drag. */
+  followedUnitId?: string;
+  /** The label is out of date, and hidden, while one of these units is dragged. */
+  measuredUnitIds?: (string | null)[];
+}
+
+interface Props {
+  /** Most important first. */
+  labels: BoardLabel[];
+  position: BoardPosition;
+  selectedUnit?: Unit | null;
+}
+
+export function LabelLayer({ labels, position, selectedUnit = null }: Props): ReactNode {
+  const { camera, viewport } = useProjection();
+  const draggedUnitId = useDraggedUnitId();
+  const boardArea = expandBounds(toScreenBounds(getBoardBounds(position.board), camera), EDGE_TOLERANCE_PT);
+  const visibleArea = intersectBounds(boardArea, getViewportBounds(viewport));
+  if (!visibleArea || labels.length === 0) return null;
+
+  const requests = labels.map(({ text, anchor }) => {
+    const size = measureLabel(text);
+    return {
+      size,
+      candidates: listLabelCandidates(anchor, size, camera).filter((point) =>
+        containsPoint(visibleArea, point),
+      ),
+    };
+  });
+  const centers = placeLabels(requests, listLabelObstacles(position, selectedUnit, camera), viewport);
+
+  return labels.map(({ text, color, followedUnitId, measuredUnitIds }, index) => {
+    const center = centers[index];
+    if (!center || (draggedUnitId !== null && measuredUnitIds?.includes(draggedUnitId))) return null;
+    return (
+      <DragFollower key={index} unitId={followedUnitId}>
+        <LabelBox text={text} color={color} center={center} />
+      </DragFollower>
+    );
+  });
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { COLORS, SIDE_COLORS } from '@/constants/designTokens';
+import { getShapes, getZoneSide, type BoardShape, type Layout } from '@/domain/board/shapes';
+import { getBoundsCenter, getBoundsCorners } from '@/domain/geometry/bounds';
+import { getOutline, getOutlineBounds, measureDepthInOutline } from '@/domain/geometry/outline';
+import { toBoardPoint, toScreenBounds, type Camera, type ScreenPoint } from '@/domain/view/camera';
+import { getShapeName } from '@/i18n/formatText';
+
+import { BoardText } from './BoardText';
+import { estimateTextWidth } from './textMetrics';
+import { useProjection } from '../ProjectionContext';
+
+const CORNER_INSET_PT = { x: 8, y: 13 };
+const TEXT_HALF_HEIGHT_PT = 6.5;
+
+/** Returns where `text` fits inside `shape`: a corner of a zone or the centre of a piece. */
+function findNameCenter(shape: BoardShape, text: string, camera: Camera): ScreenPoint | undefined {
+  const outline = getOutline(shape.geometry);
+  const bounds = toScreenBounds(getOutlineBounds(outline), camera);
+  const halfWidth = estimateTextWidth(text) / 2;
+  const corners = getBoundsCorners({
+    minX: bounds.minX + halfWidth + CORNER_INSET_PT.x,
+    maxX: bounds.maxX - halfWidth - CORNER_INSET_PT.x,
+    minY: bounds.minY + CORNER_INSET_PT.y,
+    maxY: bounds.maxY - CORNER_INSET_PT.y,
+  });
+  const zoneCandidates = { A: [...corners].reverse(), B: corners };
+  const side = getZoneSide(shape.role);
+
+  const endOffset = halfWidth - TEXT_HALF_HEIGHT_PT;
+  const hasRoom = (point: ScreenPoint): boolean =>
+    measureDepthInOutline(toBoardPoint(point, camera), outline) * camera.scale >= TEXT_HALF_HEIGHT_PT;
+  return [...(side ? zoneCandidates[side] : []), getBoundsCenter(bounds)].find(({ x, y }) =>
+    [0, -endOffset, endOffset].every((offset) => hasRoom({ x: x + offset, y })),
+  );
+}
+
+/** Writes the name of each shape that has room for it. */
+export function ShapeNames({ terrain, markers }: Layout): ReactNode {
+  const { t } = useTranslation();
+  const { camera } = useProjection();
+  const standingTerrain = terrain.filter((piece) => !piece.destroyed);
+  const zones = markers.filter((marker) => marker.type !== 'objective');
+
+  return getShapes({ terrain: standingTerrain, markers: zones }).map((shape) => {
+    const side = getZoneSide(shape.role);
+    const text = side ? shape.label || getShapeName(shape, t).toUpperCase() : shape.label;
+    const center = text ? findNameCenter(shape, text, camera) : undefined;
+    return (
+      center && (
+        <BoardText
+          key={shape.id}
+          text={text}
+          center={center}
+          color={side ? SIDE_COLORS[side] : COLORS.text}
+          font={side ? 'mono' : 'system'}
+        />
+      )
+    );
+  });
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findPilot, getCurrentDialStep } from '@/domain/board/lookup';
+import type { BoardPosition } from '@/domain/board/types';
+import { getUnitBadge } from '@/domain/board/unitBadges';
+import type { DisplayUnit } from '@/domain/preferences';
+import { isOverlapping } from '@/domain/rules/overlap';
+import { formatUnitPosition, joinParts } from '@/i18n/formatText';
+
+import { GlidingView, type Glide } from './GlidingView';
+import { UnitToken } from './UnitToken';
+
+interface Props {
+  position: BoardPosition;
+  displayUnit: DisplayUnit;
+  glide?: Glide;
+}
+
+export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { units } = position;
+  const unitsInDrawingOrder = [
+    ...units.filter((unit) => unit.destroyed),
+    ...units.filter((unit) => !unit.destroyed),
+  ];
+
+  return unitsInDrawingOrder.map((unit) => {
+    const { id, x, y, baseRadiusIn, type, side, facingDeg, destroyed } = unit;
+    const badge = getUnitBadge(unit, units);
+    const pilot = destroyed ? undefined : findPilot(position, unit);
+    const dialValue = pilot && getCurrentDialStep(pilot).value;
+    const hasOverlap = isOverlapping(unit, units);
+    const label = joinParts(
+      formatUnitPosition(unit, units, displayUnit, t),
+      dialValue !== undefined && t('board.tokenDial', { value: dialValue }),
+      destroyed && t('play.destroyed'),
+      hasOverlap && t('play.overlapping'),
+    );
+    const token = (
+      <UnitToken
+        key={id}
+        unitId={id}
+        isOverlapping={hasOverlap}
+        {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue, label }}
+      />
+    );
+
+    const path = glide?.pathsByUnitId.get(id);
+    return glide && path ? (
+      <GlidingView key={`${id}:${glide.key}`} path={path} durationMs={glide.durationMs}>
+        {token}
+      </GlidingView>
+    ) : (
+      token
+    );
+  });
+}
