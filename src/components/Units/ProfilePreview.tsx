@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { RingShapes } from '@/components/Board/layers/RingLayer';
+import { TokenShape } from '@/components/Board/shapes/TokenShape';
+import { StaticCanvas } from '@/components/Board/StaticCanvas';
+import { SvgLayer } from '@/components/Board/SvgLayer';
+import { COLORS, RADII, SPACING } from '@/constants/designTokens';
+import { isWithinLimit } from '@/domain/board/constraints';
+import { effectAreaSchema, rangeBandSchema } from '@/domain/board/entitySchemas';
+import { LIMITS } from '@/domain/board/limits';
+import { expandBounds, getBoundsCenter, getCircleBounds } from '@/domain/geometry/bounds';
+import { getMaxReach } from '@/domain/rules/effectAreas';
+import { fitCamera, getViewportBounds } from '@/domain/view/camera';
+
+import type { UnitFormValues } from './useUnitForm';
+
+const VIEWPORT = { width: 176, height: 146 };
+const VIEWPORT_BOUNDS = getViewportBounds(VIEWPORT);
+/** The preview spans at least this many base radii, so a unit without rings does not fill it. */
+const MIN_REACH_IN_RADII = 3;
+
+interface Props {
+  control: Control<UnitFormValues>;
+}
+
+/** Draws the base, rings and areas to scale as they are typed. Rows that are not valid yet are left out. */
+export function ProfilePreview({ control }: Props): ReactNode {
+  const [type, side, typedRadiusIn, ranges, effectAreas] = useWatch({
+    control,
+    name: ['type', 'side', 'baseRadiusIn', 'ranges', 'effectAreas'],
+  });
+  const baseRadiusIn = isWithinLimit(typedRadiusIn, LIMITS.baseRadiusIn) ? typedRadiusIn : 1;
+  const unit = {
+    x: 0,
+    y: 0,
+    facingDeg: 0,
+    side,
+    baseRadiusIn,
+    ranges: ranges.filter((band) => rangeBandSchema.safeParse(band).success),
+    effectAreas: effectAreas.filter((area) => effectAreaSchema.safeParse(area).success),
+  };
+  const reachIn = Math.max(getMaxReach(unit), MIN_REACH_IN_RADII * baseRadiusIn);
+  const camera = fitCamera(getCircleBounds(unit, reachIn), expandBounds(VIEWPORT_BOUNDS, -SPACING.sm));
+
+  return (
+    <View style={styles.frame}>
+      <StaticCanvas projection={{ camera, viewport: VIEWPORT, magnification: 1 }}>
+        <SvgLayer bounds={VIEWPORT_BOUNDS}>
+          <RingShapes unit={unit} />
+          <TokenShape
+            center={getBoundsCenter(VIEWPORT_BOUNDS)}
+            radius={baseRadiusIn * camera.scale}
+            type={type}
+            side={side}
+          />
+        </SvgLayer>
+      </StaticCanvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.board,
+  },
+});
