@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Common/Button';
+import { ConfirmDialog } from '@/components/Common/ConfirmDialog';
+import type { DocumentEdit, Unit } from '@/domain/board/types';
+import { deleteUnit, setUnitDestroyed } from '@/domain/board/unitEdits';
+import type { ApplyEdit } from '@/hooks/useDocumentEditor';
+
+interface Props {
+  unit: Unit;
+  applyEdit: ApplyEdit;
+  onClose: () => void;
+}
+
+export function DeleteUnitDialog({ unit, applyEdit, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+
+  function applyAndClose(edit: DocumentEdit): void {
+    applyEdit(edit);
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('units.deleteTitle')}
+      message={t('units.deleteRecordedMessage', { name: unit.name })}
+      confirmLabel={t('common.delete')}
+      onConfirm={() => applyAndClose((document) => deleteUnit(document, unit.id))}
+      onCancel={onClose}
+    >
+      {!unit.destroyed && (
+        <Button
+          label={t('units.markDestroyed')}
+          icon="skull-outline"
+          onPress={() => applyAndClose((document) => setUnitDestroyed(document, unit.id, true))}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

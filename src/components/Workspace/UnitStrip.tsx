@@ -1,0 +1,71 @@
+import { useId, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { UnitGlyph } from '@/components/Board/UnitGlyph';
+import { Touchable } from '@/components/Common/Touchable';
+import { COLORS, RADII } from '@/constants/designTokens';
+import { getSideUnits } from '@/domain/board/addUnits';
+import { SIDES, type BoardPosition, type Unit } from '@/domain/board/types';
+import { getUnitBadge } from '@/domain/board/unitBadges';
+
+const FADE_WIDTH = 36;
+
+/** Fades the end of the strip, to show that it scrolls. */
+function EndFade(): ReactNode {
+  const gradientId = useId();
+  return (
+    <View style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0} stopColor={COLORS.background} stopOpacity={0} />
+            <Stop offset={1} stopColor={COLORS.background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+interface Props {
+  position: BoardPosition;
+  selectedUnitId: string | undefined;
+  onPressUnit: (unit: Unit) => void;
+}
+
+export function UnitStrip({ position, selectedUnitId, onPressUnit }: Props): ReactNode {
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.units}
+      >
+        {SIDES.flatMap((side) => getSideUnits(position, side)).map((unit) => {
+          const badge = getUnitBadge(unit, position.units);
+          const isSelected = unit.id === selectedUnitId;
+          return (
+            <Touchable
+              key={unit.id}
+              aria-label={`${unit.name} ${badge}`}
+              aria-selected={isSelected}
+              onPress={() => onPressUnit(unit)}
+            >
+              <UnitGlyph unit={unit} badge={badge} isSelected={isSelected} />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <EndFade />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: COLORS.background },
+  units: { paddingRight: FADE_WIDTH / 2 },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FADE_WIDTH, pointerEvents: 'none' },
+});
