@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/Common/IconButton';
+import { PillButton } from '@/components/Common/PillButton';
+import type { InspectedBoard } from '@/hooks/useInspectedBoard';
+import { formatUnitName } from '@/i18n/formatText';
+
+import { BoardCaption } from './BoardCaption';
+
+interface Props {
+  board: InspectedBoard;
+  onOpenReport: () => void;
+}
+
+/** Names the compared board and the enemies that threaten the selected unit. */
+export function AnalysisOverlay({ board, onOpenReport }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { comparison, threat } = board;
+  const { selectedUnit, position } = board.scene;
+  const enemyNames = (threat.threateningEnemies ?? []).map((enemy) => formatUnitName(enemy, position.units));
+
+  return (
+    <>
+      {comparison && (
+        <View style={styles.comparison}>
+          <PillButton
+            label={t('compare.against', { name: comparison.position.board.name })}
+            icon="compare-horizontal"
+            onPress={onOpenReport}
+          />
+          <IconButton
+            label={t('compare.stop')}
+            icon="close-circle-outline"
+            variant="plain"
+            onPress={() => board.updateInspection({ comparedBoardId: null })}
+          />
+        </View>
+      )}
+      {selectedUnit && enemyNames.length > 0 && (
+        <BoardCaption
+          text={t('threat.enemyNames', {
+            name: selectedUnit.name,
+            enemies: enemyNames.join(t('common.listSeparator')),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { maxWidth: '100%', flexDirection: 'row' },
+});
