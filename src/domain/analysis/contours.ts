@@ -1,14 +1,8 @@
 import type { AnalysisJob } from './job';
-import { findPrecedingProbe, getProbeNodes, PROBE_STRIDE } from './sampleGrid';
+import type { ProbedField } from './probing';
+import { findPrecedingProbe, PROBE_STRIDE } from './sampleGrid';
 import { evaluateNode, findBoundaryPoint, type ThreatField } from './threatField';
 import type { Point } from '../geometry/point';
-
-/** The nodes from the probe `startNode` to the next probe in its row, with the threat counts at its ends. */
-export interface Span {
-  startNode: number;
-  startCount: number;
-  endCount: number;
-}
 
 /** Two adjacent nodes on opposite sides of a contour. */
 interface Crossing {
@@ -26,22 +20,6 @@ interface Trace {
   tracedNodes: Set<number>;
 }
 
-/** Evaluates every probe and returns the spans whose ends have different threat counts. */
-export function* findBoundarySpans(field: ThreatField): AnalysisJob<Span[]> {
-  const probeNodes = getProbeNodes(field.grid);
-  const spans: Span[] = [];
-  // Each row starts and ends in the margin, where the count is 0.
-  let startCount = 0;
-  for (let index = 0; index < probeNodes.length; index += 1) {
-    const startNode = probeNodes[index];
-    const endCount = (yield* evaluateNode(field, startNode + PROBE_STRIDE)).length;
-    if (startCount !== endCount) spans.push({ startNode, startCount, endCount });
-    startCount = endCount;
-    yield index / probeNodes.length;
-  }
-  return spans;
-}
-
 /** One step of marching squares: returns where the contour leaves the cell that it enters at `crossing`. */
 function* findNextCrossing({ field, minCount }: Trace, { inside, outside }: Crossing): AnalysisJob<Crossing> {
   // The contour runs a quarter turn clockwise from `outward`, with the inside on its right.
@@ -56,35 +34,40 @@ function* findNextCrossing({ field, minCount }: Trace, { inside, outside }: Cros
 }
 
 /**
- * Queues the span that `crossing` lies in, if any. When the ends of that span are on the same side, a second
- * ring may cross it, and omitting that ring would invert the even-odd fill inside it.
+ * Queues the span that `crossing` lies in, if any, and returns its start node. A second ring may cross that
+ * span without its ends showing it, and omitting that ring would invert the even-odd fill inside it.
  */
-function recordCrossing(trace: Trace, { inside, outside }: Crossing): void {
-  if (Math.abs(outside - inside) !== 1) return;
+function recordCrossing(trace: Trace, { inside, outside }: Crossing): number | null {
+  if (Math.abs(outside - inside) !== 1) return null;
   const leftNode = Math.min(inside, outside);
   const startNode = findPrecedingProbe(trace.field.grid, leftNode);
-  if (startNode === null) return;
-  trace.tracedNodes.add(leftNode);
-  trace.spanQueue.add(startNode);
+  if (startNode !== null) {
+    trace.tracedNodes.add(leftNode);
+    trace.spanQueue.add(startNode);
+  }
+  return startNode;
 }
 
-function* traceRing(trace: Trace, start: Crossing): AnalysisJob<Point[]> {
+/** Returns the ring through `start`, or null when it encloses no probe and so was found only by chance. */
+function* traceRing(trace: Trace, start: Crossing): AnalysisJob<Point[] | null> {
   const ring: Point[] = [];
+  const oddlyCrossedSpans = new Set<number>();
   let crossing = start;
   do {
-    recordCrossing(trace, crossing);
+    const spanNode = recordCrossing(trace, crossing);
+    if (spanNode !== null && !oddlyCrossedSpans.delete(spanNode)) oddlyCrossedSpans.add(spanNode);
     ring.push(yield* findBoundaryPoint(trace.field, crossing.inside, crossing.outside, trace.minCount));
     crossing = yield* findNextCrossing(trace, crossing);
     yield trace.tracedNodes.size / trace.spanQueue.size;
   } while (crossing.inside !== start.inside || crossing.outside !== start.outside);
-  return ring;
+  return oddlyCrossedSpans.size > 0 ? ring : null;
 }
 
 /**
  * Returns the rings around the area that at least `minCount` attackers threaten, each with that area on its
- * right. An island or a hole that contains no probe may be omitted.
+ * right. An island or a hole that contains no probe is omitted.
  */
-export function* traceContours(field: ThreatField, spans: Span[], minCount: number): AnalysisJob<Point[][]> {
+export function* traceContours({ field, spans }: ProbedField, minCount: number): AnalysisJob<Point[][]> {
   const crossedSpans = spans.filter((span) => span.startCount >= minCount !== span.endCount >= minCount);
   const spanQueue = new Set(crossedSpans.map((span) => span.startNode));
   const trace: Trace = { field, minCount, spanQueue, tracedNodes: new Set() };
@@ -97,7 +80,8 @@ export function* traceContours(field: ThreatField, spans: Span[], minCount: numb
       const isNextInside = (yield* evaluateNode(field, node + 1)).length >= minCount;
       if (isNodeInside === isNextInside) continue;
       const start = isNodeInside ? { inside: node, outside: node + 1 } : { inside: node + 1, outside: node };
-      rings.push(yield* traceRing(trace, start));
+      const ring = yield* traceRing(trace, start);
+      if (ring) rings.push(ring);
     }
     yield 0;
   }

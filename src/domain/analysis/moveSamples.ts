@@ -1,6 +1,6 @@
 import type { AnalysisJob } from './job';
 import { canEndMoveAt, getBaseOnBoard, type MoveArea } from './moveArea';
-import type { Base } from '../board/types';
+import type { Base, RangeBand } from '../board/types';
 import type { Outline } from '../geometry/outline';
 import {
   clamp,
@@ -12,16 +12,29 @@ import {
 } from '../geometry/point';
 import { getRingEdges, type Segment } from '../geometry/segment';
 
-/** The spacing of samples divides the circle of the full move into this many arcs. */
+/** The preferred number of samples on the circle of the full move. */
 const LIMIT_SAMPLE_COUNT = 28;
-const MIN_RANGE_LIMIT_SAMPLE_COUNT = 40;
-const MIN_SPACING_IN = 0.5;
+const SAMPLES_PER_BAND_WIDTH = 6;
+const MAX_INTERIOR_SAMPLE_COUNT = 1000;
+const MIN_SPACING_IN = 0.4;
 const MAX_SPACING_IN = 3;
 /** A sample is skipped when another lies within this fraction of the spacing. */
 const MIN_GAP_FRACTION = 0.6;
 /** A segment that starts on a blocker is blocked, so samples keep this gap to terrain. */
 const TERRAIN_GAP_IN = 0.02;
 const CORNER_BISECTION_COUNT = 4;
+
+/** Samples are closer together for a short move, a small base and a narrow band with a minimum range. */
+function getSampleSpacing({ unit, board }: MoveArea, minRangeBands: RangeBand[]): number {
+  const preferredSpacingIn = Math.min(
+    (2 * Math.PI * unit.moveIn) / LIMIT_SAMPLE_COUNT,
+    2 * unit.baseRadiusIn,
+    ...minRangeBands.map(({ minIn, maxIn }) => (maxIn - minIn) / SAMPLES_PER_BAND_WIDTH),
+  );
+  const squareInches = Math.min(Math.PI * unit.moveIn ** 2, board.widthIn * board.heightIn);
+  const minSpacingIn = Math.max(MIN_SPACING_IN, Math.sqrt(squareInches / MAX_INTERIOR_SAMPLE_COUNT));
+  return clamp(preferredSpacingIn, minSpacingIn, MAX_SPACING_IN);
+}
 
 function sampleCircle(center: Point, radiusIn: number, spacingIn: number): Point[] {
   const count = Math.max(8, Math.round((2 * Math.PI * radiusIn) / spacingIn));
@@ -100,17 +113,15 @@ function* addSamples(
  */
 export function* sampleMoveEnds(area: MoveArea): AnalysisJob<Base[]> {
   const { unit, blockers } = area;
-  const hasMinRange = unit.ranges.some((band) => band.minIn > 0);
-  const arcIn =
-    (2 * Math.PI * unit.moveIn) / (hasMinRange ? MIN_RANGE_LIMIT_SAMPLE_COUNT : LIMIT_SAMPLE_COUNT);
-  const spacingIn = clamp(arcIn, MIN_SPACING_IN, MAX_SPACING_IN);
+  const minRangeBands = unit.ranges.filter((band) => band.minIn > 0);
+  const spacingIn = getSampleSpacing(area, minRangeBands);
   const samples = yield* sampleMoveLimit(area, spacingIn);
 
   for (const { outline } of blockers) {
     const points = sampleAroundOutline(outline, unit.baseRadiusIn + TERRAIN_GAP_IN, spacingIn);
     yield* addSamples(samples, area, points, spacingIn);
   }
-  if (!hasMinRange) return samples;
+  if (minRangeBands.length === 0) return samples;
 
   for (let radiusIn = unit.moveIn - spacingIn; radiusIn > 0; radiusIn -= spacingIn) {
     yield* addSamples(samples, area, sampleCircle(unit, radiusIn, spacingIn), spacingIn);

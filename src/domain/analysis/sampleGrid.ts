@@ -1,9 +1,6 @@
 import type { BoardSize } from '../board/types';
 import type { Point } from '../geometry/point';
 
-/** The cell size follows the board's area, so every board has the same detail on a screen that it fills. */
-const CELLS_PER_BOARD = 12_000;
-
 /** Every `PROBE_STRIDE`-th node of every `PROBE_STRIDE`-th row is a probe. Only probes are always evaluated. */
 export const PROBE_STRIDE = 4;
 
@@ -13,19 +10,22 @@ export const PROBE_STRIDE = 4;
  */
 export interface SampleGrid {
   board: BoardSize;
+  cellSizeIn: number;
   cellColumnCount: number;
   cellRowCount: number;
   nodesPerRow: number;
   nodeCount: number;
 }
 
-export function createSampleGrid(board: BoardSize): SampleGrid {
-  const probeSpacingIn = PROBE_STRIDE * Math.sqrt((board.widthIn * board.heightIn) / CELLS_PER_BOARD);
+/** Divides `board` into about `cellCount` nearly square cells. */
+export function createSampleGrid(board: BoardSize, cellCount: number): SampleGrid {
+  const cellSizeIn = Math.sqrt((board.widthIn * board.heightIn) / cellCount);
+  const probeSpacingIn = PROBE_STRIDE * cellSizeIn;
   const cellColumnCount = PROBE_STRIDE * Math.round(board.widthIn / probeSpacingIn);
   const cellRowCount = PROBE_STRIDE * Math.round(board.heightIn / probeSpacingIn);
   const nodesPerRow = cellColumnCount + 1 + 2 * PROBE_STRIDE;
   const nodeCount = nodesPerRow * (cellRowCount + 1 + 2 * PROBE_STRIDE);
-  return { board, cellColumnCount, cellRowCount, nodesPerRow, nodeCount };
+  return { board, cellSizeIn, cellColumnCount, cellRowCount, nodesPerRow, nodeCount };
 }
 
 /** Returns the position of `node`, which is off the board for a node in the margin. */

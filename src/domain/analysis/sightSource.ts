@@ -10,7 +10,7 @@ const SECTOR_COUNT = 128;
 const SECTOR_MASK = SECTOR_COUNT - 1;
 const SECTORS_PER_RAD = SECTOR_COUNT / (2 * Math.PI);
 
-/** A base with the blockers around it indexed by direction, for targets of one base radius. */
+/** A base with the blockers around it indexed by direction, for targets up to one base radius. */
 export interface SightSource {
   base: Base;
   /** The squared distance between centres beyond which a target is out of range. */

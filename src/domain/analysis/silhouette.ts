@@ -12,7 +12,7 @@ interface AngleRange {
 }
 
 /** A blocker as seen from a base whose sight segments all lie in a corridor of a known half width. */
-export interface Silhouette {
+interface Silhouette {
   /** Contains every direction in which the corridor touches the blocker. */
   touched: AngleRange;
   /** Contains only directions in which the blocker spans the whole corridor within `farIn`. */

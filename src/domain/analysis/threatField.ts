@@ -61,13 +61,10 @@ export function* findBoundaryPoint(
   for (let step = 0; step < BISECTION_COUNT; step += 1) {
     const target = { x: (inside.x + outside.x) / 2, y: (inside.y + outside.y) / 2, baseRadiusIn };
     let missingCount = minCount - sharedCount;
-    // Stops once enough attackers threaten the target, or too few remain.
-    for (
-      let remainingCount = varyingAttackers.length;
-      missingCount > 0 && missingCount <= remainingCount;
-      remainingCount -= 1
-    ) {
-      const attacker = varyingAttackers[remainingCount - 1];
+    for (let index = 0; index < varyingAttackers.length; index += 1) {
+      const isDecided = missingCount === 0 || missingCount > varyingAttackers.length - index;
+      if (isDecided) break;
+      const attacker = varyingAttackers[index];
       const { movement } = attacker;
       if (threatensNow(attacker, target) || (movement && (yield* threatensByMoving(movement, target)))) {
         missingCount -= 1;

@@ -1,9 +1,9 @@
 import { buildAttacker } from './attacker';
-import { findBoundarySpans, traceContours } from './contours';
+import { traceContours } from './contours';
 import { mapJobs, scaleProgress, type AnalysisJob } from './job';
+import { MAX_THREAT_COUNT, probeBoard } from './probing';
 import { expandRing, simplifyRing } from './rings';
-import { createSampleGrid } from './sampleGrid';
-import { createThreatField } from './threatField';
+import type { SampleGrid } from './sampleGrid';
 import type { BoardSize, TerrainPiece, Unit } from '../board/types';
 import type { Point } from '../geometry/point';
 import { buildBlockerIndex } from '../rules/blockerIndex';
@@ -27,22 +27,22 @@ export interface ThreatMap {
   levels: Point[][][];
 }
 
-const LEVEL_MIN_COUNTS = [1, 2, 3];
+const LEVEL_MIN_COUNTS = Array.from({ length: MAX_THREAT_COUNT }, (_, index) => index + 1);
 
-/** Half a point at a zoom of 40 points per inch. */
-const SIMPLIFY_TOLERANCE_IN = 0.0125;
-/** Keeps 'afterMove' around 'now' where they share an edge, which each of them simplifies differently. */
-const AFTER_MOVE_MARGIN_IN = 2 * SIMPLIFY_TOLERANCE_IN;
+/** In cells. Slightly above the error of a boundary point, so that a straight edge becomes one line. */
+const SIMPLIFY_TOLERANCE = 0.04;
 
 const PROGRESS_AFTER_INDEXING = 0.2;
 const PROGRESS_AFTER_PROBING = 0.45;
 
 /** Returns traced `rings` in the form that is drawn. */
-function* finishRings(rings: Point[][], { board, mode }: ThreatMapInput): AnalysisJob<Point[][]> {
+function* finishRings(rings: Point[][], grid: SampleGrid, mode: ThreatMode): AnalysisJob<Point[][]> {
+  const toleranceIn = grid.cellSizeIn * SIMPLIFY_TOLERANCE;
   const finishedRings: Point[][] = [];
   for (const ring of rings) {
-    const expanded = mode === 'afterMove' ? yield* expandRing(ring, AFTER_MOVE_MARGIN_IN, board) : ring;
-    const simplified = yield* simplifyRing(expanded, SIMPLIFY_TOLERANCE_IN);
+    // The margin keeps 'afterMove' around 'now' on a shared edge, which the two simplify differently.
+    const expanded = mode === 'afterMove' ? yield* expandRing(ring, 2 * toleranceIn, grid.board) : ring;
+    const simplified = yield* simplifyRing(expanded, toleranceIn);
     if (simplified.length >= 3) finishedRings.push(simplified);
   }
   return finishedRings;
@@ -58,12 +58,11 @@ export function* computeThreatMap(input: ThreatMapInput): AnalysisJob<ThreatMap>
   const indexing = mapJobs(activeEnemies, (enemy) => buildAttacker(enemy, options));
   const attackers = yield* scaleProgress(indexing, 0, PROGRESS_AFTER_INDEXING);
 
-  const field = createThreatField(createSampleGrid(board), attackers, baseRadiusIn);
-  const probing = findBoundarySpans(field);
-  const spans = yield* scaleProgress(probing, PROGRESS_AFTER_INDEXING, PROGRESS_AFTER_PROBING);
+  const probing = probeBoard(board, attackers, baseRadiusIn);
+  const probed = yield* scaleProgress(probing, PROGRESS_AFTER_INDEXING, PROGRESS_AFTER_PROBING);
 
   const tracing = mapJobs(LEVEL_MIN_COUNTS, function* (minCount) {
-    return yield* finishRings(yield* traceContours(field, spans, minCount), input);
+    return yield* finishRings(yield* traceContours(probed, minCount), probed.field.grid, mode);
   });
   return { levels: yield* scaleProgress(tracing, PROGRESS_AFTER_PROBING, 1) };
 }

@@ -4,7 +4,7 @@ import type { ThreatMapInput } from './threatMap';
 import type { Base, Unit } from '../board/types';
 import { buildBlockerIndex } from '../rules/blockerIndex';
 
-export interface ThreatsInput extends Omit<ThreatMapInput, 'baseRadiusIn'> {
+interface ThreatsInput extends Omit<ThreatMapInput, 'baseRadiusIn'> {
   target: Base;
 }
 
