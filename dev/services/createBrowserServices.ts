@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { imageCapture } from './imageCapture';
 import { photoLibrary } from './photoLibrary';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 import { wakeLock } from './wakeLock';
@@ -15,6 +16,7 @@ export function createBrowserServices(): Services {
   return {
     storage,
     clipboard,
+    screenReader,
     shareSheet,
     photoLibrary,
     filePicker,

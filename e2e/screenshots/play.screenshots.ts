@@ -32,6 +32,7 @@ test('moving', async ({ app, t, samples: { game }, captureScreen, openMenuItem }
 test('tools', async ({ app, t, samples: { game }, captureScreen }) => {
   await app.launchBoard(game);
   await app.tapButton(t('tools.sight'));
+  await captureScreen('sight-prompt');
   await app.tapBoard(game.units[0]);
   await captureScreen('sight-source');
   await app.tapBoard(game.units[5]);
@@ -47,8 +48,9 @@ test('tools', async ({ app, t, samples: { game }, captureScreen }) => {
 
 test('analysis', async ({ app, t, samples: { game, logs }, captureScreen, openMenuItem }) => {
   await app.launchBoard(game, '', { documents: logs });
-  await app.dragBoard(game.units[0], { x: 15, y: 19.5 });
   await app.tapButton(t('tools.threat'));
+  await captureScreen('threat-no-selection');
+  await app.dragBoard(game.units[0], { x: 15, y: 19.5 });
   await app.page.getByRole('img', { name: t('threat.map') }).waitFor();
   await captureScreen('threat-now');
   await app.chooseOption(t('threat.afterMove'));

@@ -9,6 +9,7 @@ import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { imageCapture } from './imageCapture';
 import { photoLibrary } from './photoLibrary';
+import { screenReader } from './screenReader';
 import { shareSheet } from './shareSheet';
 import { deleteAllTemporaryFiles } from './temporaryFiles';
 import { wakeLock } from './wakeLock';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     haptics,
     wakeLock,
     backButton,
+    screenReader,
     createId: randomUUID,
   };
 }

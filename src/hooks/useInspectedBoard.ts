@@ -32,6 +32,7 @@ export function useInspectedBoard(
   position: BoardPosition,
   moves: UnitMove[],
   turnStep: TurnStep,
+  comparisonTurnStep = turnStep,
 ): InspectedBoard {
   const { haptics } = useServices();
   const [inspection, setInspection] = useState(INITIAL_INSPECTION);
@@ -44,7 +45,7 @@ export function useInspectedBoard(
 
   const comparedSummary = useLibraryStore((state) => findById(state.summaries, inspection.comparedBoardId));
   const comparedDocument = useStoredDocument(comparedSummary);
-  const comparison = comparedDocument && getComparedPosition(comparedDocument, turnStep);
+  const comparison = comparedDocument && getComparedPosition(comparedDocument, comparisonTurnStep);
 
   const hasOpenTool = inspection.tool !== 'move' || inspection.isThreatShown;
   useBackButton(useIsFocused() && hasOpenTool, () => setInspection(closeTool));

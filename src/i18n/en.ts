@@ -244,6 +244,7 @@ export const en = {
     removeEffectArea: 'Remove effect area',
     areaShape: 'Shape',
     areaSize: 'Reach',
+    previewHint: 'Range bands and effect areas are drawn here as you type.',
     saveToRoster: 'Save to roster',
     savedToRoster: 'Saved {{name}} to the roster.',
     deleteTitle: 'Delete this unit?',

@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 
 /** Persistent string storage. Every method rejects on failure. */
 export interface KeyValueStorage {
@@ -73,6 +73,10 @@ export interface BackButton {
   addHandler: (handler: () => void) => () => void;
 }
 
+export interface ScreenReader {
+  moveFocus: (element: HostInstance) => void;
+}
+
 /** Everything that the app needs from the device. Each entry point passes in its own implementations. */
 export interface Services {
   storage: KeyValueStorage;
@@ -84,5 +88,6 @@ export interface Services {
   haptics: Haptics;
   wakeLock: WakeLock;
   backButton: BackButton;
+  screenReader: ScreenReader;
   createId: () => string;
 }

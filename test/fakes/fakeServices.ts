@@ -148,6 +148,7 @@ export function createFakeServices(storage = createFakeStorage()): FakeServices 
     haptics: new FakeHaptics(),
     wakeLock: new FakeWakeLock(),
     backButton: new FakeBackButton(),
+    screenReader: { moveFocus: () => undefined },
     createId: () => randomUUID(),
   };
 }

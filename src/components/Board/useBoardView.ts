@@ -6,20 +6,13 @@ import type { BoardSize } from '@/domain/board/types';
 import {
   containsPoint,
   expandBounds,
-  getBoundsCenter,
   getBoundsCorners,
   intersectBounds,
   type Bounds,
   type Size,
 } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
-import {
-  anchorCamera,
-  fitCamera,
-  getViewportBounds,
-  getVisibleBounds,
-  type Camera,
-} from '@/domain/view/camera';
+import { centerCamera, fitCamera, getVisibleBounds, type Camera } from '@/domain/view/camera';
 
 import { MOVE_PAD_SIZE } from './gestures/MovePad';
 import { RULER_SIZE_PT } from './labels/EdgeRulers';
@@ -48,16 +41,15 @@ export interface BoardView {
   revealPoint: (point: Point) => void;
 }
 
-/** Fits the board beside its rulers, and lifts it clear of the floating controls as far as there is room. */
+/** Fits the board between its rulers and the controls that float at the bottom. */
 export function getFittedCamera(board: BoardSize, { width, height }: Size): Camera {
   const area = {
     minX: RULER_SIZE_PT,
     minY: RULER_SIZE_PT,
     maxX: width - SPACING.md,
-    maxY: height - SPACING.xs,
+    maxY: height - MOVE_PAD_SIZE.height,
   };
-  const camera = fitCamera(getBoardBounds(board), area);
-  return { ...camera, offsetY: Math.max(RULER_SIZE_PT, camera.offsetY - MOVE_PAD_SIZE.height / 2) };
+  return fitCamera(getBoardBounds(board), area);
 }
 
 /** Holds the committed camera of a board screen. It follows the viewport until the user pans or zooms. */
@@ -72,7 +64,7 @@ export function useBoardView({ widthIn, heightIn }: BoardSize): BoardView {
   const drawnBounds = expandBounds(visibleBounds, OVERSCAN_PT / camera.scale);
 
   function centerOn(point: Point, scale: number): void {
-    setUserCamera(anchorCamera(point, getBoundsCenter(getViewportBounds(viewport)), scale));
+    setUserCamera(centerCamera(point, scale, boardSize, viewport));
   }
 
   return {

@@ -3,6 +3,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { COLORS, FONTS, MAX_FONT_SCALE } from '@/constants/designTokens';
 
+/** One line that shrinks a little on a phone before it is cut. */
+export const FITTED_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.85 };
+
 interface Props extends TextProps {
   variant?: keyof typeof styles;
   color?: string;

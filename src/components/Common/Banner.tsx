@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, getTextColor, getTint, RADII, SPACING, withOpacity } from '@/constants/designTokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { joinParts } from '@/i18n/formatText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +25,8 @@ interface Props {
 
 export function Banner({ tone, title, message }: Props): ReactNode {
   const { color, icon } = TONES[tone];
+  useAnnouncement(tone === 'info' ? undefined : joinParts(title, message));
+
   return (
     <View
       accessible

@@ -6,9 +6,9 @@ import { RADII, SHADOWS, SPACING } from '@/constants/designTokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Heading } from './Heading';
 import { layout } from './layoutStyles';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface Props {
   title: string;
@@ -37,7 +37,7 @@ export function ConfirmDialog({
     <Overlay onDismiss={onCancel}>
       <View style={styles.container}>
         <View role="alertdialog" aria-label={title} style={[layout.card, styles.dialog]}>
-          <Heading level="sheet">{title}</Heading>
+          <OverlayTitle title={title} />
           <ScrollView alwaysBounceVertical={false} style={styles.message}>
             <AppText variant="paragraph">{message}</AppText>
           </ScrollView>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { COLORS } from '@/constants/designTokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
@@ -9,9 +10,10 @@ interface Props {
 }
 
 export function FieldError({ message }: Props): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color={COLORS.dangerText}>
+    <AppText role="alert" variant="caption" color={COLORS.dangerText}>
       {message}
     </AppText>
   );

@@ -1,27 +1,29 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { COLORS, FONTS, MAX_FONT_SCALE } from '@/constants/designTokens';
 
 const FONT_SIZES = { screen: 30, sheet: 26, section: 19, tile: 15 };
-const JAPANESE_SIZE_FACTOR = 0.75;
+const JAPANESE_FONT_SIZES = { screen: 22, sheet: 20, section: 16, tile: 13 };
 const JAPANESE_CHARACTER = /[\u3040-\u9fff]/;
 
 interface Props {
+  ref?: Ref<Text>;
   level: keyof typeof FONT_SIZES;
   color?: string;
   isCentered?: boolean;
   children: string;
 }
 
-export function Heading({ level, color = COLORS.text, isCentered = false, children }: Props): ReactNode {
+export function Heading({ ref, level, color = COLORS.text, isCentered = false, children }: Props): ReactNode {
   const size = FONT_SIZES[level];
   const font = JAPANESE_CHARACTER.test(children)
-    ? { fontFamily: FONTS.headingJapanese, fontSize: size * JAPANESE_SIZE_FACTOR }
+    ? { fontFamily: FONTS.headingJapanese, fontSize: JAPANESE_FONT_SIZES[level] }
     : { fontFamily: FONTS.heading, fontSize: size };
 
   return (
     <Text
+      ref={ref}
       role={level === 'tile' ? undefined : 'heading'}
       maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       style={[

@@ -61,6 +61,7 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
   return (
     <Portal name={id}>
       <View
+        key={id}
         collapsable={false}
         aria-hidden={overlayIds.at(-1) !== id}
         style={StyleSheet.absoluteFill}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '@/constants/designTokens';
 
@@ -13,11 +13,12 @@ interface Props {
   icon?: IconName;
   /** When set, the pill is one option of a radio group. */
   isSelected?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Fills its share of a row, and gives up padding before it cuts the label. */
+  isStretched?: boolean;
   onPress: () => void;
 }
 
-export function PillButton({ label, icon, isSelected, style, onPress }: Props): ReactNode {
+export function PillButton({ label, icon, isSelected, isStretched = false, onPress }: Props): ReactNode {
   const isOption = isSelected !== undefined;
   const restingColor = isOption ? COLORS.textMuted : COLORS.text;
   const color = isSelected ? COLORS.background : restingColor;
@@ -27,10 +28,10 @@ export function PillButton({ label, icon, isSelected, style, onPress }: Props): 
       role={isOption ? 'radio' : 'button'}
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
       onPress={onPress}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isStretched && styles.stretchedPill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <AppText variant="control" color={color} numberOfLines={1} style={layout.shrink}>
           {label}
@@ -54,5 +55,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.borderStrong,
     backgroundColor: COLORS.background,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { gap: SPACING.xs, paddingHorizontal: 6 },
   selected: { borderColor: COLORS.primary, backgroundColor: COLORS.primary },
 });

@@ -21,12 +21,18 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface Props<Value> extends ChoiceProps<Value> {
+  /** Required beside other controls in a row, where Yoga, unlike CSS, gives growing segments the whole row. */
+  isContentSized?: boolean;
+}
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
+  isContentSized = false,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+}: Props<Value>): ReactNode {
   const { haptics } = useServices();
 
   function selectValue(selectedValue: Value): void {
@@ -45,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, !isContentSized && styles.growingTarget]}
             onPress={() => selectValue(option.value)}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: option.color ?? COLORS.primary }]}>
@@ -74,9 +80,10 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.background,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  target: { flexShrink: 1, justifyContent: 'center' },
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,

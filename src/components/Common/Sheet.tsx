@@ -8,13 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { COLORS, MOTION_MS, RADII, SPACING } from '@/constants/designTokens';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
-import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { layout } from './layoutStyles';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { ScreenFooter } from './ScreenFooter';
 
 const DISMISS_DISTANCE_PT = 80;
@@ -22,6 +23,8 @@ const DISMISS_DISTANCE_PT = 80;
 interface Props {
   title: string;
   subtitle?: string;
+  /** Stays above the scrolling content, except on a short screen, where the keyboard needs the room. */
+  preview?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** False for `children` that scroll or handle drags themselves. */
@@ -30,8 +33,17 @@ interface Props {
   children: ReactNode;
 }
 
-function SheetPanel({ title, subtitle, footer, isScrollable = true, onClose, children }: Props): ReactNode {
+function SheetPanel({
+  title,
+  subtitle,
+  preview,
+  footer,
+  isScrollable = true,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const offsetY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -58,7 +70,7 @@ function SheetPanel({ title, subtitle, footer, isScrollable = true, onClose, chi
           <View style={styles.grabber} />
           <View style={layout.row}>
             <View style={layout.fill}>
-              <Heading level="sheet">{title}</Heading>
+              <OverlayTitle title={title} />
               {subtitle !== undefined && (
                 <AppText variant="caption" numberOfLines={2}>
                   {subtitle}
@@ -69,7 +81,15 @@ function SheetPanel({ title, subtitle, footer, isScrollable = true, onClose, chi
           </View>
         </View>
       </GestureDetector>
-      {isScrollable ? <FormScrollView>{children}</FormScrollView> : children}
+      {preview && !isShortScreen && <View style={styles.preview}>{preview}</View>}
+      {isScrollable ? (
+        <FormScrollView>
+          {isShortScreen && preview}
+          {children}
+        </FormScrollView>
+      ) : (
+        children
+      )}
       <ScreenFooter>{footer}</ScreenFooter>
     </Animated.View>
   );
@@ -107,6 +127,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
+  preview: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   grabber: {
     width: 40,
     height: 4,

@@ -1,5 +1,7 @@
 import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -8,11 +10,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/designTokens';
+import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING, withOpacity } from '@/constants/designTokens';
 
-import { AppText } from './AppText';
+import { AppText, FITTED_LINE } from './AppText';
 import { FieldError } from './FieldError';
-import { FocusedFieldContext } from './FormScrollView';
+import { FieldFocusContext } from './FormScrollView';
+
+/** iOS makes the highlight translucent itself and uses this colour for the cursor too. */
+const SELECTION_COLOR = Platform.OS === 'ios' ? COLORS.primary : withOpacity(COLORS.primary, 0.4);
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'maxLength'> {
   ref?: Ref<TextInput>;
@@ -23,7 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** An empty string marks the field as invalid when its message is shown elsewhere. */
   error?: string;
   isMonospaced?: boolean;
-  /** The 44 pt size for the dock. */
+  /** The 44 pt size for the dock, whose narrow fields show `suffix` in the label. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
   onFocus?: () => void;
@@ -44,26 +49,28 @@ export function TextField(props: TextFieldProps): ReactNode {
     onBlur,
     ...inputProps
   } = props;
-  const setFocusedField = use(FocusedFieldContext);
+  const { t } = useTranslation();
+  const reportFocus = use(FieldFocusContext);
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(): void {
     setIsFocused(true);
-    setFocusedField(containerRef.current);
+    reportFocus(containerRef.current, true);
     onFocus?.();
   }
 
   function handleBlur(): void {
     setIsFocused(false);
+    reportFocus(containerRef.current, false);
     onBlur?.();
   }
 
   return (
     <View ref={containerRef} collapsable={false} style={[styles.container, style]}>
       {!isLabelHidden && (
-        <AppText variant="overline" numberOfLines={1} aria-hidden>
-          {label}
+        <AppText variant={isCompact ? 'small' : 'overline'} {...FITTED_LINE} aria-hidden>
+          {isCompact ? `${label} ${suffix}` : label}
         </AppText>
       )}
       <View
@@ -80,7 +87,10 @@ export function TextField(props: TextFieldProps): ReactNode {
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           maxFontSizeMultiplier={MAX_FONT_SCALE.control}
           placeholderTextColor={COLORS.textMuted}
-          selectionColor={COLORS.primary}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={COLORS.primary}
+          selectionHandleColor={COLORS.primary}
+          inputAccessoryViewButtonLabel={t('common.done')}
           {...inputProps}
           style={[
             styles.input,
@@ -91,7 +101,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           onFocus={handleFocus}
           onBlur={handleBlur}
         />
-        {suffix !== undefined && (
+        {suffix !== undefined && !isCompact && (
           <AppText variant="mono" style={[styles.suffix, inputProps.multiline && styles.multilineSuffix]}>
             {suffix}
           </AppText>

@@ -4,7 +4,6 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MOTION_MS, RADII, SHADOWS, SPACING } from '@/constants/designTokens';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Banner, type BannerTone } from './Banner';
 import { layout } from './layoutStyles';
@@ -18,7 +17,6 @@ interface Props {
 /** Sits below the header and lets touches through, so it never blocks a control. */
 export function Toast({ tone, message }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
 
   return (
     <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>

@@ -34,7 +34,7 @@ export function Toggle({ label, description, isOn, isCompact = false, onChange }
       style={layout.row}
       onPress={toggleValue}
     >
-      <View style={styles.text}>
+      <View style={[layout.fill, isCompact && styles.compactText]}>
         <AppText variant={isCompact ? 'control' : 'body'}>{label}</AppText>
         {description !== undefined && (
           <AppText variant={isCompact ? 'small' : 'caption'}>{description}</AppText>
@@ -48,7 +48,7 @@ export function Toggle({ label, description, isOn, isCompact = false, onChange }
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1 },
+  compactText: { alignItems: 'flex-end' },
   track: { width: 46, padding: 3, borderRadius: RADII.pill, backgroundColor: COLORS.borderStrong },
   trackOn: { alignItems: 'flex-end', backgroundColor: COLORS.primary },
   thumb: { width: 22, height: 22, borderRadius: RADII.pill, backgroundColor: COLORS.text },

@@ -98,9 +98,10 @@ export function DataMode({ editor, view }: Props): ReactNode {
           {selectedUnit && <FacingHandle unit={selectedUnit} />}
         </BoardCanvas>
       }
-      topOverlay={hasRecordedStep(document) && <BoardCaption text={t('editor.notVersioned')} />}
       bottomOverlay={
-        selectedVertexIndex !== undefined && (
+        selectedVertexIndex === undefined ? (
+          hasRecordedStep(document) && <BoardCaption text={t('editor.notVersioned')} />
+        ) : (
           <PillButton
             label={t('editor.removeVertex')}
             icon="vector-point-minus"

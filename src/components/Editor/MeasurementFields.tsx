@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/Common/FieldError';
 import { layout } from '@/components/Common/layoutStyles';
@@ -15,8 +15,8 @@ import { useQuantityFormat } from '@/hooks/useQuantityFormat';
 import { describeConstraint } from '@/i18n/describeConstraint';
 import { useServices } from '@/services/ServicesContext';
 
-/** A longer text needs the room of the unit in a row of five fields. */
-const MAX_LENGTH_WITH_SUFFIX = 4;
+/** The number pads of iOS have no minus key. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface MeasurementField {
   label: string;
@@ -81,9 +81,11 @@ export function MeasurementFields({ fields, applyEdit }: Props): ReactNode {
               key={field.label}
               label={field.label}
               value={text}
-              suffix={fields.length < 5 || text.length <= MAX_LENGTH_WITH_SUFFIX ? format.suffix : undefined}
+              suffix={format.suffix}
               error={draft?.error && ''}
-              inputMode="decimal"
+              keyboardType={
+                field.limit.min < 0 && field.quantity === 'length' ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'
+              }
               selectTextOnFocus
               isMonospaced
               isCompact

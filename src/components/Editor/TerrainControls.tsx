@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '@/components/Common/layoutStyles';
 import { SegmentedControl } from '@/components/Common/SegmentedControl';
@@ -24,15 +24,14 @@ export function TerrainControls({ piece, applyEdit }: Props): ReactNode {
 
   return (
     <View style={layout.row}>
-      <View style={styles.heights}>
-        <SegmentedControl
-          label={t('editor.heightClass')}
-          options={options}
-          value={piece.heightClass}
-          onChange={(heightClass) => updatePiece({ heightClass })}
-        />
-      </View>
-      <View style={layout.shrink}>
+      <SegmentedControl
+        isContentSized
+        label={t('editor.heightClass')}
+        options={options}
+        value={piece.heightClass}
+        onChange={(heightClass) => updatePiece({ heightClass })}
+      />
+      <View style={layout.fill}>
         <Toggle
           label={t('editor.blocksSight')}
           description={piece.heightClass === 'low' ? t('editor.lowNeverBlocks') : undefined}
@@ -44,7 +43,3 @@ export function TerrainControls({ piece, applyEdit }: Props): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  heights: { flexGrow: 1 },
-});

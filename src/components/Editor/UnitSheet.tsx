@@ -8,6 +8,7 @@ import { FormSheet } from '@/components/Forms/FormSheet';
 import { PilotCard } from '@/components/Units/PilotCard';
 import { PilotSheet } from '@/components/Units/PilotSheet';
 import { ProfileFields } from '@/components/Units/ProfileFields';
+import { ProfilePreview } from '@/components/Units/ProfilePreview';
 import { getSideOptions } from '@/components/Units/sideOptions';
 import { useUnitForm, type UnitFormValues } from '@/components/Units/useUnitForm';
 import { COLORS } from '@/constants/designTokens';
@@ -68,6 +69,7 @@ export function UnitSheet({ data, unit, onClose }: Props): ReactNode {
         form={form}
         title={t(`units.types.${unit.type}`)}
         subtitle={formatUnitName(unit, data.document.units)}
+        preview={<ProfilePreview control={form.control} />}
         actions={actions}
         onSubmit={saveUnit}
         onClose={onClose}

@@ -12,6 +12,7 @@ interface Props<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   title: string;
   subtitle?: string;
+  preview?: ReactNode;
   submitLabel?: string;
   /** Icon buttons beside the submit button. */
   actions?: ReactNode;
@@ -23,7 +24,7 @@ interface Props<Values extends FieldValues> {
 
 /** A sheet around `form` that asks before it discards changes. */
 export function FormSheet<Values extends FieldValues>(props: Props<Values>): ReactNode {
-  const { form, title, subtitle, submitLabel, actions, onSubmit, onClose, children } = props;
+  const { form, title, subtitle, preview, submitLabel, actions, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -45,6 +46,7 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
       <Sheet
         title={title}
         subtitle={subtitle}
+        preview={preview}
         footer={footer}
         onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       >

@@ -18,7 +18,7 @@ interface Props {
 export function AnalysisOverlay({ board, onOpenReport }: Props): ReactNode {
   const { t } = useTranslation();
   const { comparison, threat } = board;
-  const { selectedUnit, position } = board.scene;
+  const { selectedUnit, position, sight } = board.scene;
   const enemyNames = (threat.threateningEnemies ?? []).map((enemy) => formatUnitName(enemy, position.units));
 
   return (
@@ -37,6 +37,13 @@ export function AnalysisOverlay({ board, onOpenReport }: Props): ReactNode {
             onPress={() => board.updateInspection({ comparedBoardId: null })}
           />
         </View>
+      )}
+      {sight?.line && (
+        <BoardCaption
+          text={[sight.source, sight.line.target]
+            .map((unit) => formatUnitName(unit, position.units))
+            .join(' → ')}
+        />
       )}
       {selectedUnit && enemyNames.length > 0 && (
         <BoardCaption

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/Common/AppText';
+import { AppText, FITTED_LINE } from '@/components/Common/AppText';
 import { Icon, type IconName } from '@/components/Common/Icon';
 import { COLORS, SPACING } from '@/constants/designTokens';
 import { REPORT_COLUMNS, type ReportColumn, type ReportCounts } from '@/domain/view/reportTable';
@@ -19,7 +19,7 @@ export function ReportColumnHeaders(): ReactNode {
   return REPORT_COLUMNS.map((column) => (
     <View key={column} aria-hidden style={[styles.cell, styles.header]}>
       <Icon {...COLUMN_ICONS[column]} size={18} />
-      <AppText variant="small" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="small" {...FITTED_LINE}>
         {t(`report.shortColumns.${column}`)}
       </AppText>
     </View>
@@ -35,8 +35,12 @@ export function ReportCells({ counts }: Props): ReactNode {
   return REPORT_COLUMNS.map((column) => (
     <View key={column} style={[styles.cell, styles.values]}>
       {counts.map((entry, index) => (
-        <AppText key={index} variant="figure" color={index === 0 ? COLORS.text : COLORS.primaryText}>
-          {entry?.[column] ?? '–'}
+        <AppText
+          key={index}
+          variant={index === 0 ? 'figure' : 'mono'}
+          color={index === 0 ? COLORS.text : COLORS.primaryText}
+        >
+          {`${index === 0 ? '' : '/'}${entry?.[column] ?? '–'}`}
         </AppText>
       ))}
     </View>
@@ -46,5 +50,5 @@ export function ReportCells({ counts }: Props): ReactNode {
 const styles = StyleSheet.create({
   cell: { width: 48, alignItems: 'center', justifyContent: 'center' },
   header: { paddingVertical: SPACING.xs },
-  values: { flexDirection: 'row', gap: SPACING.xs },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

@@ -59,6 +59,7 @@ export function ThreatPanel({ board }: Props): ReactNode {
         label={t('threat.map')}
         options={modeOptions}
         value={board.inspection.threatMode}
+        isContentSized
         onChange={(threatMode) => board.updateInspection({ threatMode })}
       />
     </DockPanel>

@@ -31,7 +31,7 @@ export function IdlePanel({ play }: Props): ReactNode {
       {getPlayActions(play, t)
         .filter((action) => action.disabledReason === undefined)
         .map(({ label, icon, onPress }) => (
-          <PillButton key={label} label={label} icon={icon} style={styles.action} onPress={onPress} />
+          <PillButton key={label} label={label} icon={icon} isStretched onPress={onPress} />
         ))}
     </View>
   );
@@ -39,5 +39,4 @@ export function IdlePanel({ play }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { height: DOCK_PANEL_HEIGHT },
-  action: { flexGrow: 1 },
 });

@@ -12,6 +12,8 @@ import { useToastStore } from '@/store/useToastStore';
 
 import type { PlayState } from './usePlayState';
 
+const ROW_WIDTH = 320;
+
 interface Props {
   play: PlayState;
 }
@@ -35,13 +37,19 @@ export function MoveControls({ play }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View style={[styles.side, styles.leftSide]}>
-        <PillButton label={t('play.waypoint')} icon="map-marker-plus-outline" onPress={addWaypoint} />
+      <View style={styles.side}>
+        <PillButton
+          label={t('play.waypoint')}
+          icon="map-marker-plus-outline"
+          isStretched
+          onPress={addWaypoint}
+        />
       </View>
       <View style={styles.side}>
         <PillButton
           label={t('play.reset')}
           icon="restore"
+          isStretched
           onPress={() => play.applyEdit((document) => resetMove(document, unit.id))}
         />
       </View>
@@ -51,11 +59,10 @@ export function MoveControls({ play }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    alignSelf: 'stretch',
+    width: ROW_WIDTH,
     flexDirection: 'row',
     gap: MOVE_PAD_SIZE.width + 2 * SPACING.sm,
     pointerEvents: 'box-none',
   },
-  side: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  leftSide: { justifyContent: 'flex-end' },
+  side: { flex: 1, flexDirection: 'row' },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { AnalysisSheetName } from '@/components/Inspection/AnalysisSheets';
 import { findById } from '@/domain/board/lookup';
 import type { BoardDocument, TerrainPiece } from '@/domain/board/types';
+import { getComparisonTurnStep } from '@/domain/timeline/comparedPosition';
 import { toPlayModeEdit } from '@/domain/timeline/editModes';
 import { getOpenMoves, type UnitMove } from '@/domain/timeline/moves';
 import { getShownTurnStep } from '@/domain/timeline/recordStep';
@@ -29,7 +30,12 @@ export interface PlayState {
 export function usePlayState(editor: DocumentEditor): PlayState {
   const { document } = editor;
   const moves = getOpenMoves(document);
-  const board = useInspectedBoard(document, moves, getShownTurnStep(document));
+  const board = useInspectedBoard(
+    document,
+    moves,
+    getShownTurnStep(document),
+    getComparisonTurnStep(document),
+  );
   const [sheet, setSheet] = useState<PlaySheetName | null>(null);
   const { selectedId, tool } = board.inspection;
   const isReadOnly = isGameOver(document);

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/Common/IconButton';
 import { FormChoiceField } from '@/components/Forms/FormChoiceField';
 import { FormSheet } from '@/components/Forms/FormSheet';
 import { ProfileFields } from '@/components/Units/ProfileFields';
+import { ProfilePreview } from '@/components/Units/ProfilePreview';
 import { useUnitForm } from '@/components/Units/useUnitForm';
 import { COLORS } from '@/constants/designTokens';
 import type { UnitProfile, UnitTemplate, UnitType } from '@/domain/board/types';
@@ -59,6 +60,7 @@ export function TemplateSheet({ template, initialType = 'mech', onClose }: Props
         form={form}
         title={t(template ? 'roster.edit' : 'roster.create')}
         subtitle={t('roster.subtitle')}
+        preview={<ProfilePreview control={form.control} />}
         actions={actions}
         onSubmit={(values) =>
           template ? roster.updateTemplate(template.id, values) : roster.addTemplate(values)

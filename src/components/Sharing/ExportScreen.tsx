@@ -10,7 +10,9 @@ import { ScreenFooter } from '@/components/Common/ScreenFooter';
 import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { SectionHeader } from '@/components/Common/SectionHeader';
 import { getBoardBounds } from '@/domain/board/boardArea';
+import type { BoardDocument } from '@/domain/board/types';
 import { getShownTurnStep } from '@/domain/timeline/recordStep';
+import { getCurrentTurnStep, type TurnStep } from '@/domain/timeline/turnStep';
 import { createPlainScene } from '@/domain/view/scene';
 import { navigateBack } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
@@ -20,6 +22,12 @@ import { useExportStore } from '@/store/useExportStore';
 import { ImageExportSheet } from './ImageExportSheet';
 import { PicturePreview } from './picture/PicturePreview';
 import { TextExportCard } from './TextExportCard';
+
+/** A board in play is named by its counters, as in its header, and a match log by its last step. */
+function getPicturedTurnStep(document: BoardDocument, snapshotIndex: number | null): TurnStep {
+  if (snapshotIndex !== null) return document.snapshots[snapshotIndex];
+  return document.board.kind === 'board' ? getCurrentTurnStep(document.board) : getShownTurnStep(document);
+}
 
 interface Props {
   editor: DocumentEditor;
@@ -36,8 +44,7 @@ export function ExportScreen({ editor }: Props): ReactNode {
     visibleArea: getBoardBounds(document.board),
     snapshotIndex: null,
   };
-  const turnStep =
-    view.snapshotIndex === null ? getShownTurnStep(document) : document.snapshots[view.snapshotIndex];
+  const turnStep = getPicturedTurnStep(document, view.snapshotIndex);
 
   useEffect(() => () => setView(null), [setView]);
 

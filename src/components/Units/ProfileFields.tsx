@@ -9,7 +9,6 @@ import { FormTextField } from '@/components/Forms/FormTextField';
 import { LIMITS } from '@/domain/board/limits';
 
 import { EffectAreaFields } from './EffectAreaFields';
-import { ProfilePreview } from './ProfilePreview';
 import { RangeBandFields } from './RangeBandFields';
 import type { UnitFormValues } from './useUnitForm';
 
@@ -26,11 +25,13 @@ export function ProfileFields({ control, children }: Props): ReactNode {
       <FormTextField control={control} name="name" label={t('common.name')} lengthLimit={LIMITS.nameLength} />
       {children}
       <View style={layout.fieldRow}>
-        <View style={[layout.fill, layout.stack]}>
-          <FormNumberField control={control} name="baseRadiusIn" label={t('units.baseRadius')} />
-          <FormNumberField control={control} name="moveIn" label={t('units.move')} />
-        </View>
-        <ProfilePreview control={control} />
+        <FormNumberField
+          control={control}
+          name="baseRadiusIn"
+          label={t('units.baseRadius')}
+          style={layout.fill}
+        />
+        <FormNumberField control={control} name="moveIn" label={t('units.move')} style={layout.fill} />
       </View>
       <RangeBandFields control={control} />
       <EffectAreaFields control={control} />

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RingShapes } from '@/components/Board/layers/RingLayer';
 import { TokenShape } from '@/components/Board/shapes/TokenShape';
 import { StaticCanvas } from '@/components/Board/StaticCanvas';
 import { SvgLayer } from '@/components/Board/SvgLayer';
-import { COLORS, RADII, SPACING } from '@/constants/designTokens';
+import { AppText } from '@/components/Common/AppText';
+import { layout } from '@/components/Common/layoutStyles';
+import { COLORS, RADII, SIDE_COLORS, SPACING } from '@/constants/designTokens';
 import { isWithinLimit } from '@/domain/board/constraints';
 import { effectAreaSchema, rangeBandSchema } from '@/domain/board/entitySchemas';
 import { LIMITS } from '@/domain/board/limits';
@@ -14,9 +17,10 @@ import { expandBounds, getBoundsCenter, getCircleBounds } from '@/domain/geometr
 import { getMaxReach } from '@/domain/rules/effectAreas';
 import { fitCamera, getViewportBounds } from '@/domain/view/camera';
 
+import { ReachChips } from './ReachChips';
 import type { UnitFormValues } from './useUnitForm';
 
-const VIEWPORT = { width: 176, height: 146 };
+const VIEWPORT = { width: 136, height: 116 };
 const VIEWPORT_BOUNDS = getViewportBounds(VIEWPORT);
 /** The preview spans at least this many base radii, so a unit without rings does not fill it. */
 const MIN_REACH_IN_RADII = 3;
@@ -27,6 +31,7 @@ interface Props {
 
 /** Draws the base, rings and areas to scale as they are typed. Rows that are not valid yet are left out. */
 export function ProfilePreview({ control }: Props): ReactNode {
+  const { t } = useTranslation();
   const [type, side, typedRadiusIn, ranges, effectAreas] = useWatch({
     control,
     name: ['type', 'side', 'baseRadiusIn', 'ranges', 'effectAreas'],
@@ -57,12 +62,24 @@ export function ProfilePreview({ control }: Props): ReactNode {
           />
         </SvgLayer>
       </StaticCanvas>
+      {unit.ranges.length + unit.effectAreas.length > 0 ? (
+        <ReachChips ranges={unit.ranges} effectAreas={unit.effectAreas} rangeColor={SIDE_COLORS[side]} />
+      ) : (
+        <AppText variant="caption" style={layout.fill}>
+          {t('units.previewHint')}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
+    maxHeight: VIEWPORT.height,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingRight: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: COLORS.border,

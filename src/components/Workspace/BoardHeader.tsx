@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/Common/AppText';
+import { AppText, FITTED_LINE } from '@/components/Common/AppText';
 import { IconButton } from '@/components/Common/IconButton';
 import { layout } from '@/components/Common/layoutStyles';
 import { MenuSheet, type MenuItem } from '@/components/Common/MenuSheet';
@@ -48,7 +48,7 @@ export function BoardHeader({
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="counter" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="counter" {...FITTED_LINE}>
           {counters}
         </AppText>
       </View>

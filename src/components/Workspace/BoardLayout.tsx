@@ -9,7 +9,7 @@ import { Screen } from '@/components/Common/Screen';
 import { COLORS, RADII, SPACING } from '@/constants/designTokens';
 import { useServices } from '@/services/ServicesContext';
 
-const TOOLBAR_HEIGHT = 56;
+const TOOLBAR_HEIGHT = 54;
 const PLAY_DOCK_HEIGHT = 172;
 const SIDE_PANEL_WIDTH = 390;
 
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
+    backgroundColor: COLORS.background,
   },
   dock: {
     gap: 6,

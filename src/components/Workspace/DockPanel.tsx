@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/Common/AppText';
+import { AppText, FITTED_LINE } from '@/components/Common/AppText';
 import { layout } from '@/components/Common/layoutStyles';
 
 export const DOCK_PANEL_HEIGHT = 50;
@@ -24,13 +24,13 @@ export function DockPanel({ title, badge, description, leading, children }: Prop
       {leading}
       <View style={layout.fill}>
         <View style={layout.row}>
-          <AppText variant="title" numberOfLines={1} style={layout.shrink}>
+          <AppText variant="title" {...FITTED_LINE} style={layout.shrink}>
             {title}
           </AppText>
           {badge}
         </View>
         {typeof description === 'string' ? (
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText variant="caption" {...FITTED_LINE}>
             {description}
           </AppText>
         ) : (

@@ -49,6 +49,7 @@ export function EditorHeader({ mode, counters, editor, view, scene, menuItems }:
         label={t('board.mode')}
         options={modeOptions}
         value={mode}
+        isContentSized
         onChange={switchBoardMode}
       />
       {sheet === 'matchLog' && <SaveMatchLogSheet document={editor.document} onClose={closeSheet} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/Common/AppText';
+import { AppText, FITTED_LINE } from '@/components/Common/AppText';
 import { Icon, type IconName } from '@/components/Common/Icon';
 import { Touchable } from '@/components/Common/Touchable';
 import { COLORS, getTint, RADII } from '@/constants/designTokens';
@@ -39,7 +39,7 @@ export function ToolRow({ tools }: Props): ReactNode {
             onPress={() => pressTool(tool)}
           >
             <Icon name={tool.icon} color={color} />
-            <AppText variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="small" color={color} {...FITTED_LINE}>
               {tool.label}
             </AppText>
           </Touchable>

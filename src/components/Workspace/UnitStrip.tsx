@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { UnitGlyph } from '@/components/Board/UnitGlyph';
 import { Touchable } from '@/components/Common/Touchable';
-import { COLORS, RADII } from '@/constants/designTokens';
+import { COLORS, RADII, SIZES } from '@/constants/designTokens';
 import { getSideUnits } from '@/domain/board/addUnits';
 import { SIDES, type BoardPosition, type Unit } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
@@ -65,7 +65,13 @@ export function UnitStrip({ position, selectedUnitId, onPressUnit }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: COLORS.background },
+  strip: {
+    flex: 1,
+    height: SIZES.touchTarget,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.background,
+  },
   units: { paddingRight: FADE_WIDTH / 2 },
   fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FADE_WIDTH, pointerEvents: 'none' },
 });

@@ -1,6 +1,12 @@
 import { getPositionAt } from './positionAt';
-import { getShownTurnStep } from './recordStep';
-import { compareTurnSteps, findSnapshotIndex, type TurnStep } from './turnStep';
+import { getShownTurnStep, hasUnrecordedChanges } from './recordStep';
+import {
+  compareTurnSteps,
+  findSnapshotIndex,
+  getCurrentTurnStep,
+  isGameOver,
+  type TurnStep,
+} from './turnStep';
 import type { BoardDocument, BoardPosition } from '../board/types';
 
 export interface TimedPosition {
@@ -17,4 +23,11 @@ export function getComparedPosition(document: BoardDocument, turnStep: TurnStep)
 
   const snapshotIndex = Math.max(0, findSnapshotIndex(snapshots, turnStep));
   return { position: getPositionAt(document, snapshotIndex), turnStep: snapshots[snapshotIndex] };
+}
+
+/** Returns the moment of another board that matches the current position of `document`. */
+export function getComparisonTurnStep(document: BoardDocument): TurnStep {
+  const { turn, step } = getCurrentTurnStep(document.board);
+  // Step 0 of a later turn selects the end of the turn before it, however many steps that has.
+  return hasUnrecordedChanges(document) || isGameOver(document) ? { turn, step } : { turn, step: step - 1 };
 }

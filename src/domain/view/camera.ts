@@ -51,7 +51,7 @@ export function getVisibleBounds(camera: Camera, viewport: Size): Bounds {
 }
 
 /** Returns the camera of `scale` that shows `boardPoint` at `screenPoint`. */
-export function anchorCamera(boardPoint: Point, screenPoint: ScreenPoint, scale: number): Camera {
+function anchorCamera(boardPoint: Point, screenPoint: ScreenPoint, scale: number): Camera {
   'worklet';
   return {
     scale,
@@ -107,4 +107,17 @@ export function pinchCamera(
   const focalPoint = toBoardPoint(interpolatePoint(startTouches[0], startTouches[1], 0.5), start);
   const camera = anchorCamera(focalPoint, interpolatePoint(touches[0], touches[1], 0.5), scale);
   return keepBoardVisible(camera, board, viewport);
+}
+
+/** Returns the camera of `scale` that shows `point` as near the centre as it can without showing much past the board. */
+export function centerCamera(point: Point, scale: number, board: BoardSize, viewport: Size): Camera {
+  function limitCenter(center: number, boardLengthIn: number, viewportLength: number): number {
+    const insetIn = Math.min(boardLengthIn / 2, (viewportLength / 2 - MIN_VISIBLE_PT) / scale);
+    return clamp(center, insetIn, boardLengthIn - insetIn);
+  }
+  const center = {
+    x: limitCenter(point.x, board.widthIn, viewport.width),
+    y: limitCenter(point.y, board.heightIn, viewport.height),
+  };
+  return anchorCamera(center, getBoundsCenter(getViewportBounds(viewport)), scale);
 }

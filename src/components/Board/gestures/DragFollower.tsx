@@ -24,10 +24,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Animates `children` only while the unit with `unitId` is held, so resting units cost nothing per frame. */
+/** Animates `children` only while the unit with `unitId` is dragged, so resting units cost nothing per frame. */
 export function DragFollower({ unitId, children }: Props): ReactNode {
-  const origin = useDragState(({ drag }) =>
-    unitId !== undefined && drag?.unitId === unitId ? drag.origin : null,
+  const origin = useDragState(({ drag, point }) =>
+    point && unitId !== undefined && drag?.unitId === unitId ? drag.origin : null,
   );
   return origin ? <DraggedView origin={origin}>{children}</DraggedView> : children;
 }

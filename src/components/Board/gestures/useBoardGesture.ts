@@ -122,6 +122,7 @@ export function useBoardGesture({
   const tap = Gesture.Tap()
     .withTestId('board-tap')
     .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(DRAG_THRESHOLD_PT)
     .onTouchesDown((event, stateManager) => {
       'worklet';
       if (event.allTouches.length > 1) stateManager.fail();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getBoardBounds } from '@/domain/board/boardArea';
 import type { BoardPosition, Unit } from '@/domain/board/types';
 import { containsPoint, expandBounds, intersectBounds } from '@/domain/geometry/bounds';
-import { getViewportBounds, toScreenBounds, toScreenPoint } from '@/domain/view/camera';
+import { getViewportBounds, toScreenBounds } from '@/domain/view/camera';
 import { placeLabels } from '@/domain/view/labelPlacement';
 
 import { listLabelCandidates, type LabelAnchor } from './labelAnchors';

@@ -13,13 +13,14 @@ interface Props {
 
 export function HighlightLayer({ scene }: Props): ReactNode {
   const { t } = useTranslation();
-  const { position, ringUnits, selectedUnit } = scene;
+  const { position, ringUnits, selectedUnit, sight } = scene;
   const unitsInRange = new Set(ringUnits.flatMap((unit) => getEnemiesInRange(unit, position.units)));
   const unitsInArea = new Set(ringUnits.flatMap((unit) => getUnitsInEffectAreas(unit, position.units)));
 
   return (
     <>
       {selectedUnit && <UnitMark kind="selected" unit={selectedUnit} />}
+      {sight?.line && <UnitMark kind="target" unit={sight.line.target} />}
       {[...unitsInArea].map((unit) => (
         <UnitMark key={unit.id} kind="inArea" unit={unit} label={t('board.inArea', { name: unit.name })} />
       ))}
