@@ -6,6 +6,7 @@ import { useLibraryStore } from '@/store/useLibraryStore';
 import { useToastStore } from '@/store/useToastStore';
 
 import { openBoard, returnToTabs } from './navigation';
+import { useOnceGuard } from './useOnceGuard';
 
 /** Returns a function that branches `document` at a snapshot and opens the new board. */
 export function useBranching(document: BoardDocument): (snapshotIndex: number) => void {
@@ -13,7 +14,10 @@ export function useBranching(document: BoardDocument): (snapshotIndex: number) =
   const saveDocument = useLibraryStore((state) => state.saveDocument);
   const showToast = useToastStore((state) => state.showToast);
 
+  const isFirstCall = useOnceGuard();
+
   return (snapshotIndex) => {
+    if (!isFirstCall()) return;
     const { turn, step } = document.snapshots[snapshotIndex];
     const nameSuffix =
       step === 0 ? t('playback.deploymentSuffix') : t('playback.branchSuffix', { turn, step });

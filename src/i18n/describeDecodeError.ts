@@ -26,5 +26,11 @@ export function describeDecodeError(
   const title = t(`import.errorTitles.${error.code}`);
   if (error.code !== 'invalidValue') return { title, message: t(`import.errorMessages.${error.code}`) };
   const { path, constraint } = error.violation;
-  return { title, message: `${describePath(path, t)}: ${describeConstraint(constraint, unit, t)}` };
+  return {
+    title,
+    message: t('import.errorMessages.invalidValue', {
+      field: describePath(path, t),
+      constraint: describeConstraint(constraint, unit, t),
+    }),
+  };
 }

@@ -28,7 +28,7 @@ export function createRosterStore(persistence: Persistence): StoreApi<RosterStat
     },
 
     saveTemplates: (savedTemplates) => {
-      set({ savedTemplates });
+      set({ savedTemplates, status: 'ready' });
       persistence.saveRoster(savedTemplates);
     },
   }));

@@ -28,6 +28,7 @@ export function UnitGlyph({ unit, badge, size = 44, isSelected = false }: Props)
           radius={RADII[type]}
           type={type}
           side={side}
+          facingDeg={0}
           destroyed={destroyed}
           badge={badge}
         />

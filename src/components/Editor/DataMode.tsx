@@ -25,7 +25,7 @@ import { DataSheets } from './DataSheets';
 import { EdgeGuides, toBaseOutline } from './EdgeGuides';
 import { PolygonDraftLayer } from './PolygonDraftLayer';
 import { ShapeHandles } from './ShapeHandles';
-import { useDataState } from './useDataState';
+import { useDataState, type PolygonDraft } from './useDataState';
 import { useShapeCommands } from './useShapeCommands';
 
 interface Props {
@@ -59,6 +59,12 @@ export function DataMode({ editor, view }: Props): ReactNode {
       onPress: () => setSheet('shapeList'),
     },
   ];
+
+  /** While a polygon is being tapped out, Undo takes back its corners and not an earlier edit. */
+  function getDraftHistory(draft: PolygonDraft): DocumentEditor {
+    const undoEdit = (): void => data.setPolygonDraft({ ...draft, points: draft.points.slice(0, -1) });
+    return { ...editor, canUndo: draft.points.length > 0, canRedo: false, undoEdit };
+  }
 
   function removeSelectedVertex(): void {
     if (!selectedShape || selectedVertexIndex === undefined) return;
@@ -111,7 +117,7 @@ export function DataMode({ editor, view }: Props): ReactNode {
       }
       toolbar={
         <BoardToolbar view={view} scene={scene} onPressUnit={data.openUnitSheet}>
-          <HistoryButtons editor={editor} />
+          <HistoryButtons editor={polygonDraft ? getDraftHistory(polygonDraft) : editor} />
         </BoardToolbar>
       }
     >

@@ -29,7 +29,7 @@ export function TurnRow({ summary, document }: Props): ReactNode {
     .join(t('common.listSeparator'));
   const details = joinParts(
     t('matches.stepCount', { count: stepCount }),
-    lostNames && t('playback.changes.destroyed', { name: lostNames }),
+    lostNames && t('playback.clause', { name: lostNames, changes: t('playback.changes.destroyed') }),
   );
 
   return (

@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { copyDocument } from '@/domain/board/documentCopies';
 import { navigateBack, openRecord, returnToTabs } from '@/hooks/navigation';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
+import { useOnceGuard } from '@/hooks/useOnceGuard';
 import { describeDecodeError } from '@/i18n/describeDecodeError';
 import { useServices } from '@/services/ServicesContext';
 import { useLibraryStore } from '@/store/useLibraryStore';
@@ -29,10 +30,11 @@ export function ImportScreen(): ReactNode {
   const displayUnit = useDisplayUnit();
   const saveDocument = useLibraryStore((state) => state.saveDocument);
   const { source, runningTask, setText, pasteText, chooseFile } = useImportSource();
+  const isFirstCall = useOnceGuard();
   const { result } = source;
 
   function importDocument(): void {
-    if (!result?.ok) return;
+    if (!result?.ok || !isFirstCall()) return;
     const boardId = saveDocument((context) => copyDocument(result.document, context));
     haptics.playFeedback('success');
     returnToTabs();

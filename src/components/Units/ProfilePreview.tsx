@@ -59,6 +59,7 @@ export function ProfilePreview({ control }: Props): ReactNode {
             radius={baseRadiusIn * camera.scale}
             type={type}
             side={side}
+            facingDeg={0}
           />
         </SvgLayer>
       </StaticCanvas>

@@ -1,4 +1,4 @@
-import { getShapes } from './shapes';
+import { getShapes, getZoneSide } from './shapes';
 import type { BoardPosition, BoardSize } from './types';
 import { getBoundsCenter, getPointBounds } from '../geometry/bounds';
 import { getOutline, type Outline } from '../geometry/outline';
@@ -37,5 +37,12 @@ export function getEdgeGuides(outline: Outline, board: BoardSize): EdgeGuide[] {
 
 /** Returns the guides of every terrain piece and marker, from which a real table can be set up. */
 export function getLayoutGuides(position: BoardPosition): EdgeGuide[] {
-  return getShapes(position).flatMap((shape) => getEdgeGuides(getOutline(shape.geometry), position.board));
+  return getShapes(position).flatMap((shape) => {
+    const outline = getOutline(shape.geometry);
+    if (outline.kind === 'circle' || !getZoneSide(shape.role)) return getEdgeGuides(outline, position.board);
+    // A zone is marked out on the table and not put down as a piece, so each of its corners is measured.
+    return outline.vertices.flatMap((vertex) =>
+      getEdgeGuides({ kind: 'polygon', vertices: [vertex] }, position.board),
+    );
+  });
 }

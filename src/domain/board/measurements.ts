@@ -17,10 +17,11 @@ export const TYPED_ANGLE_LIMIT: Limit = { min: -360, max: 360 };
 
 const SIZE_LIMIT: Limit = { min: MIN_SHAPE_SIZE_IN, max: 102 };
 
+/** Rotating changes `left` and `top`, so they come last: no field alters one that was typed before it. */
 export function getMeasurementNames(geometry: Geometry): MeasurementName[] {
   return geometry.shape === 'circle'
     ? ['centerX', 'centerY', 'diameter']
-    : ['left', 'top', 'width', 'depth', 'angle'];
+    : ['width', 'depth', 'angle', 'left', 'top'];
 }
 
 export function getMeasurement(geometry: Geometry, name: MeasurementName): number {

@@ -47,6 +47,7 @@ export function EdgeRulers({ widthIn, heightIn, displayUnit }: Props): ReactNode
   }
 
   const figures = [
+    { tick: displayUnit, center: { x: camera.offsetX - 12, y: camera.offsetY - 10 } },
     ...listTicks(widthIn, step, displayUnit).map((tick) => ({
       tick,
       center: { x: projectTick(tick).x, y: rulerY },

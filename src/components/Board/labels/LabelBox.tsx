@@ -13,13 +13,13 @@ const MAX_TEXT_WIDTH_PT = 230;
 const WRAPPED_LINE_FILL = 0.85;
 const PADDING_PT = { x: 7, y: 3 };
 
-export function measureLabel(text: string): Size {
+export function measureLabel(text: string, scale = 1): Size {
   const textWidth = estimateTextWidth(text);
   const lineCount =
     textWidth <= MAX_TEXT_WIDTH_PT ? 1 : Math.ceil(textWidth / (MAX_TEXT_WIDTH_PT * WRAPPED_LINE_FILL));
   return {
-    width: Math.min(textWidth, MAX_TEXT_WIDTH_PT) + 2 * PADDING_PT.x,
-    height: lineCount * BOARD_LINE_HEIGHT + 2 * PADDING_PT.y,
+    width: scale * (Math.min(textWidth, MAX_TEXT_WIDTH_PT) + 2 * PADDING_PT.x),
+    height: scale * (lineCount * BOARD_LINE_HEIGHT + 2 * PADDING_PT.y),
   };
 }
 
@@ -27,24 +27,26 @@ interface Props {
   text: string;
   color: string;
   center: ScreenPoint;
+  scale?: number;
 }
 
-export function LabelBox({ text, color, center }: Props): ReactNode {
+export function LabelBox({ text, color, center, scale = 1 }: Props): ReactNode {
   const { magnification } = useProjection();
-  const { width, height } = measureLabel(text);
+  const { width, height } = measureLabel(text, scale);
+  const detailScale = scale * magnification;
   const frame = {
     left: (center.x - width / 2) * magnification,
     top: (center.y - height / 2) * magnification,
     width: width * magnification,
     minHeight: height * magnification,
-    borderRadius: 5 * magnification,
-    borderWidth: magnification,
+    borderRadius: 5 * detailScale,
+    borderWidth: detailScale,
     borderColor: color,
   };
   const font = {
     color: getTextColor(color),
-    fontSize: BOARD_FONT_SIZE * magnification,
-    lineHeight: BOARD_LINE_HEIGHT * magnification,
+    fontSize: BOARD_FONT_SIZE * detailScale,
+    lineHeight: BOARD_LINE_HEIGHT * detailScale,
   };
 
   return (

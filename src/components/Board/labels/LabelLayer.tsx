@@ -19,6 +19,7 @@ export interface BoardLabel {
   text: string;
   color: string;
   anchor: LabelAnchor;
+  scale?: number;
   /** The label moves with this unit during a drag. */
   followedUnitId?: string;
   /** The label is out of date, and hidden, while one of these units is dragged. */
@@ -39,8 +40,8 @@ export function LabelLayer({ labels, position, selectedUnit = null }: Props): Re
   const visibleArea = intersectBounds(boardArea, getViewportBounds(viewport));
   if (!visibleArea || labels.length === 0) return null;
 
-  const requests = labels.map(({ text, anchor }) => {
-    const size = measureLabel(text);
+  const requests = labels.map(({ text, anchor, scale }) => {
+    const size = measureLabel(text, scale);
     return {
       size,
       candidates: listLabelCandidates(anchor, size, camera).filter((point) =>
@@ -50,12 +51,12 @@ export function LabelLayer({ labels, position, selectedUnit = null }: Props): Re
   });
   const centers = placeLabels(requests, listLabelObstacles(position, selectedUnit, camera), viewport);
 
-  return labels.map(({ text, color, followedUnitId, measuredUnitIds }, index) => {
+  return labels.map(({ text, color, scale, followedUnitId, measuredUnitIds }, index) => {
     const center = centers[index];
     if (!center || (draggedUnitId !== null && measuredUnitIds?.includes(draggedUnitId))) return null;
     return (
       <DragFollower key={index} unitId={followedUnitId}>
-        <LabelBox text={text} color={color} center={center} />
+        <LabelBox text={text} color={color} center={center} scale={scale} />
       </DragFollower>
     );
   });

@@ -8,6 +8,7 @@ export type LabelAnchor =
   | { kind: 'arc'; center: Point; radiusIn: number; bearingDeg: number; angleDeg: number };
 
 const SEGMENT_FRACTIONS = [0.5, 0.3, 0.7, 0, 1];
+const END_GAPS_PT = [8, 16, 26, 38, 52, 70, 95, 125];
 const SEGMENT_GAPS_PT = [12, 30];
 /** Positions along an arc as fractions of its angle, from the middle outward. */
 const ARC_FRACTIONS = [0, -1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, 6, -7, 7, 8].map((step) => step / 16);
@@ -29,13 +30,21 @@ export function listLabelCandidates(anchor: LabelAnchor, size: Size, camera: Cam
   }
 
   const bearingDeg = measureBearing(anchor.start, anchor.end);
+  if (anchor.kind === 'onSegment') {
+    // Off its line, a measurement could be read as a neighbour's, so it only moves along the line.
+    const end = toScreenPoint(anchor.end, camera);
+    return [
+      ...END_GAPS_PT.map((gap) => offsetLabel(end, bearingDeg + 180, gap, size)),
+      offsetLabel(end, bearingDeg, END_GAPS_PT[0], size),
+    ];
+  }
+
   const linePoints = SEGMENT_FRACTIONS.map((fraction) =>
     toScreenPoint(interpolatePoint(anchor.start, anchor.end, fraction), camera),
   );
-  const sidePoints = SEGMENT_GAPS_PT.flatMap((gap) =>
+  return SEGMENT_GAPS_PT.flatMap((gap) =>
     linePoints.flatMap((point) =>
       [90, -90].map((turnDeg) => offsetLabel(point, bearingDeg + turnDeg, gap, size)),
     ),
   );
-  return anchor.kind === 'onSegment' ? [...linePoints.slice(0, 3), ...sidePoints] : sidePoints;
 }

@@ -20,6 +20,7 @@ import type { BoardLabel } from './LabelLayer';
 import { getMoveColor } from '../layers/MovePath';
 
 const RING_LABEL_BEARING_DEG = 125;
+const IMAGE_GUIDE_SCALE = 0.6;
 
 function getSightLabels({ sight, position }: BoardScene, t: TFunction): BoardLabel[] {
   if (!sight?.line) return [];
@@ -53,7 +54,7 @@ function getMoveLabel({ unit, path, distanceIn }: UnitMove, preferences: Prefere
   };
 }
 
-export function getRingLabels(unit: Unit, displayUnit: DisplayUnit): BoardLabel[] {
+function getRingLabels(unit: Unit, displayUnit: DisplayUnit): BoardLabel[] {
   const bandLabels = unit.ranges.map((band): BoardLabel => ({
     text: formatRangeBand(band, displayUnit),
     color: SIDE_COLORS[unit.side],
@@ -89,12 +90,19 @@ export function getGuideLabel({ start, end, distanceIn }: EdgeGuide, displayUnit
   };
 }
 
+/** An exported image has dozens of guides, so their labels are small, and short guides choose a spot first. */
+function getImageGuideLabels(guides: EdgeGuide[], displayUnit: DisplayUnit): BoardLabel[] {
+  return [...guides]
+    .sort((first, second) => first.distanceIn - second.distanceIn)
+    .map((guide) => ({ ...getGuideLabel(guide, displayUnit), scale: IMAGE_GUIDE_SCALE }));
+}
+
 export function getSceneLabels(scene: BoardScene, preferences: Preferences, t: TFunction): BoardLabel[] {
   const { displayUnit } = preferences;
   return [
     ...getSightLabels(scene, t),
     ...getRulerLabels(scene, displayUnit),
-    ...scene.guides.map((guide) => getGuideLabel(guide, displayUnit)),
+    ...getImageGuideLabels(scene.guides, displayUnit),
     ...scene.moves.map((move) => getMoveLabel(move, preferences)),
     ...scene.ringUnits.flatMap((unit) => getRingLabels(unit, displayUnit)),
   ];

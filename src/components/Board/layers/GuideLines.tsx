@@ -1,17 +1,35 @@
 import type { ReactNode } from 'react';
+import { Circle, Path } from 'react-native-svg';
 
 import { COLORS } from '@/constants/designTokens';
 import type { EdgeGuide } from '@/domain/board/edgeGuides';
+import { getPointBounds } from '@/domain/geometry/bounds';
+import { toScreenPoint } from '@/domain/view/camera';
 
-import { LineLayer } from './LineLayer';
+import { useProjection } from '../ProjectionContext';
+import { SvgLayer } from '../SvgLayer';
+import { createLinePath } from '../svgPaths';
 
 interface Props {
   guides: EdgeGuide[];
 }
 
-/** Each guide is its own layer, since a level or upright line needs only a sliver of a bitmap. */
+/** A dot marks the measured point. Each guide is its own layer, which needs only a sliver of a bitmap. */
 export function GuideLines({ guides }: Props): ReactNode {
-  return guides.map((guide, index) => (
-    <LineLayer key={index} segments={[guide]} stroke={COLORS.primary} strokeDasharray="3 3" />
-  ));
+  const { camera } = useProjection();
+  return guides.map((guide, index) => {
+    const [start, end] = [guide.start, guide.end].map((point) => toScreenPoint(point, camera));
+    return (
+      <SvgLayer key={index} bounds={getPointBounds([start, end])}>
+        <Path
+          d={createLinePath([start, end])}
+          stroke={COLORS.primary}
+          strokeOpacity={0.75}
+          strokeWidth={0.8}
+          strokeDasharray="3 3"
+        />
+        <Circle cx={end.x} cy={end.y} r={2} fill={COLORS.primary} />
+      </SvgLayer>
+    );
+  });
 }

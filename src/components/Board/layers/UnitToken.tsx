@@ -4,7 +4,7 @@ import { Circle } from 'react-native-svg';
 import { COLORS } from '@/constants/designTokens';
 import type { Base } from '@/domain/board/types';
 import { getCircleBounds } from '@/domain/geometry/bounds';
-import { offsetByBearing } from '@/domain/geometry/point';
+import { clamp, offsetByBearing } from '@/domain/geometry/point';
 import { toScreenPoint } from '@/domain/view/camera';
 
 import { DragFollower } from '../gestures/DragFollower';
@@ -13,6 +13,10 @@ import { RoundBadge } from '../shapes/RoundBadge';
 import { getTokenRadius, TOKEN_MARGIN_PT } from '../shapes/tokenMetrics';
 import { TokenShape, type TokenAppearance } from '../shapes/TokenShape';
 import { SvgLayer } from '../SvgLayer';
+
+/** On a smaller token the dial badge shrinks too, or it would look like another unit. */
+const FULL_BADGE_TOKEN_RADIUS_PT = 15;
+const MIN_BADGE_SCALE = 0.68;
 
 /** Only primitives, so that `memo` skips a token whose unit is a new object with the same values. */
 interface Props extends Required<TokenAppearance>, Base {
@@ -27,11 +31,12 @@ export const UnitToken = memo(function UnitToken(props: Props): ReactNode {
   const { camera } = useProjection();
   const center = toScreenPoint({ x, y }, camera);
   const tokenRadius = getTokenRadius({ baseRadiusIn }, camera);
+  const badgeScale = clamp(tokenRadius / FULL_BADGE_TOKEN_RADIUS_PT, MIN_BADGE_SCALE, 1);
   // The dial value takes the lower corner that the facing arrow does not point to.
   const dialCenter = offsetByBearing(
     center,
     appearance.facingDeg > 90 && appearance.facingDeg < 180 ? 235 : 125,
-    tokenRadius + 4,
+    tokenRadius + 3 * badgeScale,
   );
 
   return (
@@ -41,7 +46,7 @@ export const UnitToken = memo(function UnitToken(props: Props): ReactNode {
           <Circle
             cx={center.x}
             cy={center.y}
-            r={tokenRadius + 7}
+            r={tokenRadius + 6 * badgeScale}
             stroke={COLORS.warning}
             strokeWidth={2.5}
             strokeDasharray="5 3"
@@ -49,7 +54,7 @@ export const UnitToken = memo(function UnitToken(props: Props): ReactNode {
         )}
         <TokenShape {...appearance} center={center} radius={baseRadiusIn * camera.scale} />
         {dialValue !== undefined && (
-          <RoundBadge center={dialCenter} color={COLORS.primary} content={dialValue} />
+          <RoundBadge center={dialCenter} color={COLORS.primary} content={dialValue} scale={badgeScale} />
         )}
       </SvgLayer>
     </DragFollower>

@@ -12,26 +12,26 @@ const SYMBOL_PATHS = {
   partial: 'M-3.5 0H3.5',
   blocked: 'M-2.8 -2.8L2.8 2.8M-2.8 2.8L2.8 -2.8',
   rotate: 'M3.4 1A3.5 3.5 0 1 1 2.2 -2.8M2.8 -4.6V-2.2H0.4',
-  add: 'M-3.2 0H3.2M0 -3.2V3.2',
 };
 
 interface Props {
   center: ScreenPoint;
   color: string;
   content: keyof typeof SYMBOL_PATHS | number;
+  scale?: number;
 }
 
 /** A small disc with a symbol or a number: a dial value, a sight verdict or a handle. */
-export function RoundBadge({ center, color, content }: Props): ReactNode {
+export function RoundBadge({ center, color, content, scale = 1 }: Props): ReactNode {
   return (
-    <G transform={`translate(${center.x} ${center.y})`}>
+    <G transform={`translate(${center.x} ${center.y}) scale(${scale})`}>
       <Circle r={ROUND_BADGE_RADIUS_PT} fill={color} stroke={COLORS.board} strokeWidth={1.5} />
       {typeof content === 'number' ? (
         <SvgText
           y={3.9}
           fill={COLORS.background}
           fontFamily={FONTS.monoBold}
-          fontSize={11}
+          fontSize={content < 10 ? 12 : 10}
           textAnchor="middle"
         >
           {String(content)}

@@ -11,7 +11,7 @@ import { createCrossPath, createPolygonPath, createRegularPolygonPath } from '..
 /** The hexagon or diamond stays this large on a zoomed-out board, so that its badge is legible. */
 export const MIN_BODY_RADIUS_PT = 8;
 const MIN_FULL_BADGE_RADIUS_PT = 10;
-const ARROW_LENGTH_PT = 6;
+const ARROW_LENGTH_PT = { min: 5.5, max: 12 };
 const BODIES = {
   mech: { vertexCount: 6, baseFraction: 0.82 },
   drone: { vertexCount: 4, baseFraction: 0.95 },
@@ -32,10 +32,11 @@ interface Props extends TokenAppearance {
 
 function createArrowPath(center: ScreenPoint, radius: number, facingDeg: number): string {
   const foot = offsetByBearing(center, facingDeg, radius - 0.5);
+  const length = clamp(radius * 0.45, ARROW_LENGTH_PT.min, ARROW_LENGTH_PT.max);
   return createPolygonPath([
-    offsetByBearing(foot, facingDeg, ARROW_LENGTH_PT),
-    offsetByBearing(foot, facingDeg + 90, 4),
-    offsetByBearing(foot, facingDeg - 90, 4),
+    offsetByBearing(foot, facingDeg, length),
+    offsetByBearing(foot, facingDeg + 90, length * 0.65),
+    offsetByBearing(foot, facingDeg - 90, length * 0.65),
   ]);
 }
 
@@ -45,7 +46,7 @@ export function TokenShape({
   radius,
   type,
   side,
-  facingDeg = 0,
+  facingDeg,
   destroyed = false,
   badge,
 }: Props): ReactNode {
@@ -80,7 +81,9 @@ export function TokenShape({
   return (
     <>
       <Circle {...base} fill={COLORS.board} fillOpacity={0.9} stroke={color} strokeWidth={1.5} />
-      <Path d={createArrowPath(center, Math.max(radius, bodyRadius), facingDeg)} fill={color} />
+      {facingDeg !== undefined && (
+        <Path d={createArrowPath(center, Math.max(radius, bodyRadius), facingDeg)} fill={color} />
+      )}
       <Path
         d={createRegularPolygonPath(center, bodyRadius, BODIES[type].vertexCount)}
         fill={isSolid ? color : COLORS.sideBBody}

@@ -96,6 +96,13 @@ export function LegendKey({ centerY, hasThreatMap, mapScale, displayUnit }: Prop
           color={COLORS.textMuted}
         />
       ))}
+      <TextLine
+        text={t('export.dashedKey')}
+        start={{ x: LEGEND_MARGIN_PT, y: centerY + 22 }}
+        width={viewport.width}
+        fontSize={9.5}
+        color={COLORS.textMuted}
+      />
       <BoardText
         text={`${scaleLength} ${displayUnit}`}
         center={{ x: barLeft + barWidth / 2, y: centerY - 4 }}

@@ -5,10 +5,10 @@ import type { ScreenPoint } from '@/domain/view/camera';
 
 export const LEGEND_MARGIN_PT = 24;
 
-const UNIT_LIST_TOP_PT = 100;
+const UNIT_LIST_TOP_PT = 116;
 const UNIT_ROW_HEIGHT_PT = 26;
 /** Room for the token and badge before a unit's name. */
-export const UNIT_NAME_INDENT_PT = 50;
+export const UNIT_NAME_INDENT_PT = 54;
 const COLUMN_COUNTS = [4, 3];
 const MIN_COLUMN_COUNT = 2;
 
