@@ -3,6 +3,8 @@ import type { CDPSession, Page } from '@playwright/test';
 import { interpolatePoint, type Point } from '@/domain/geometry/point';
 
 const DEFAULT_FRAME_COUNT = 8;
+/** Chromium reads a release in motion as a fling, and discards the next tap as the one that stops it. */
+const RELEASE_DELAY_MS = 100;
 
 /** Sends real touch events in window coordinates. Playwright itself can only tap. */
 export class TouchScreen {
@@ -30,6 +32,7 @@ export class TouchScreen {
   }
 
   async releaseFingers(): Promise<void> {
+    await this.page.waitForTimeout(RELEASE_DELAY_MS);
     await this.dispatchTouches('touchEnd', []);
   }
 
