@@ -3,7 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { setUpdatedAt } from './boardEdits';
 import type { BoardDocument, DocumentEdit, EditContext } from './types';
 
-export const MAX_UNDO_DEPTH = 250;
+const MAX_UNDO_DEPTH = 250;
 
 export interface EditHistory {
   document: BoardDocument;

@@ -5,7 +5,7 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export function truncateText(text: string, maxCharacterCount: number): string {
+function truncateText(text: string, maxCharacterCount: number): string {
   return Array.from(text).slice(0, maxCharacterCount).join('');
 }
 

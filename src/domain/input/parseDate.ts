@@ -1,6 +1,6 @@
 import { matchMetaSchema } from '../board/entitySchemas';
 
-export type DateError = 'format' | 'ambiguous' | 'nonexistent';
+type DateError = 'format' | 'ambiguous' | 'nonexistent';
 type DateResult = { ok: true; isoDate: string } | { ok: false; error: DateError };
 
 const MONTH_NAMES =
