@@ -22,13 +22,14 @@ function createProject(displayName, platform, testMatch, setupFilesAfterEnv) {
 
 const LOGIC_TESTS = ['<rootDir>/test/{config,constants,domain,i18n,storage,store}/**/*.test.ts'];
 const PLATFORM_TESTS = ['<rootDir>/test/{acceptance,components,device}/**/*.test.{ts,tsx}'];
-const PLATFORM_SETUP = ['<rootDir>/test/setupNativeMocks.ts'];
+const LOGIC_SETUP = ['<rootDir>/test/support/setupConsole.ts'];
+const PLATFORM_SETUP = [...LOGIC_SETUP, '<rootDir>/test/setupNativeMocks.ts'];
 
 module.exports = {
   // The first screen test of a file loads the whole app, and compiles it when the cache is cold.
   testTimeout: 120_000,
   projects: [
-    createProject('logic', 'ios', LOGIC_TESTS, []),
+    createProject('logic', 'ios', LOGIC_TESTS, LOGIC_SETUP),
     createProject('ios', 'ios', PLATFORM_TESTS, PLATFORM_SETUP),
     createProject('android', 'android', PLATFORM_TESTS, PLATFORM_SETUP),
   ],
