@@ -4,7 +4,13 @@ import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONTS, MAX_FONT_SCALE } from '@/constants/designTokens';
 
 const FONT_SIZES = { screen: 30, sheet: 26, section: 19, tile: 15 };
-const JAPANESE_FONT_SIZES = { screen: 22, sheet: 20, section: 16, tile: 13 };
+/** Kanji in the display font fill in at tile size, so tiles use the system font. */
+const JAPANESE_FONTS = {
+  screen: { fontFamily: FONTS.headingJapanese, fontSize: 22 },
+  sheet: { fontFamily: FONTS.headingJapanese, fontSize: 20 },
+  section: { fontFamily: FONTS.headingJapanese, fontSize: 16 },
+  tile: { fontWeight: '700', fontSize: 12 },
+} as const;
 const JAPANESE_CHARACTER = /[\u3040-\u9fff]/;
 
 interface Props {
@@ -18,7 +24,7 @@ interface Props {
 export function Heading({ ref, level, color = COLORS.text, isCentered = false, children }: Props): ReactNode {
   const size = FONT_SIZES[level];
   const font = JAPANESE_CHARACTER.test(children)
-    ? { fontFamily: FONTS.headingJapanese, fontSize: JAPANESE_FONT_SIZES[level] }
+    ? JAPANESE_FONTS[level]
     : { fontFamily: FONTS.heading, fontSize: size };
 
   return (

@@ -44,10 +44,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 interface Props {
   /** Called for a tap on the backdrop, Android's back action and the screen reader's escape gesture. */
   onDismiss: () => void;
+  dimsBackground?: boolean;
   children: ReactNode;
 }
 
-export function Overlay({ onDismiss, children }: Props): ReactNode {
+export function Overlay({ onDismiss, dimsBackground = true, children }: Props): ReactNode {
   const id = useId();
   const [overlayIds, setOverlayIds] = use(OverlayStackContext);
   useBackButton(true, onDismiss);
@@ -67,7 +68,10 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
         style={StyleSheet.absoluteFill}
         onAccessibilityEscape={onDismiss}
       >
-        <Animated.View entering={FadeIn.duration(MOTION_MS.fast)} style={styles.backdrop}>
+        <Animated.View
+          entering={FadeIn.duration(MOTION_MS.fast)}
+          style={[StyleSheet.absoluteFill, dimsBackground && styles.dimmed]}
+        >
           <Pressable aria-hidden focusable={false} style={layout.fill} onPress={onDismiss} />
         </Animated.View>
         {children}
@@ -77,5 +81,5 @@ export function Overlay({ onDismiss, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: withOpacity(COLORS.shadow, OPACITY.backdrop) },
+  dimmed: { backgroundColor: withOpacity(COLORS.shadow, OPACITY.backdrop) },
 });

@@ -29,6 +29,8 @@ interface Props {
   footer?: ReactNode;
   /** False for `children` that scroll or handle drags themselves. */
   isScrollable?: boolean;
+  /** False for controls whose effect shows on the board behind. */
+  dimsBackground?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -99,7 +101,7 @@ function SheetPanel({
 export function Sheet(props: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onDismiss={props.onClose}>
+    <Overlay dimsBackground={props.dimsBackground} onDismiss={props.onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}

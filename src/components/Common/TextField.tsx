@@ -70,7 +70,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     <View ref={containerRef} collapsable={false} style={[styles.container, style]}>
       {!isLabelHidden && (
         <AppText variant={isCompact ? 'small' : 'overline'} {...FITTED_LINE} aria-hidden>
-          {isCompact ? `${label} ${suffix}` : label}
+          {isCompact ? `${label} (${suffix})` : label}
         </AppText>
       )}
       <View

@@ -39,8 +39,8 @@ export function getAnalysisMenuItems(
 }
 
 interface Props {
-  /** Any other name renders nothing. */
-  sheet: AnalysisSheetName | string | null;
+  /** The screen's open sheet. Nothing renders unless it is an `AnalysisSheetName`. */
+  sheet: string | null;
   board: InspectedBoard;
   view: BoardView;
   onClose: () => void;

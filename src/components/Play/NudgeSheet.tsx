@@ -42,16 +42,17 @@ export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
   const { displayUnit, snapStepIn } = usePreferencesStore((state) => state.preferences);
   const stepIn = snapStepIn || DEFAULT_STEP_IN;
   const distance = `${formatLength(stepIn, displayUnit)} ${displayUnit}`;
-  const status = joinParts(
+  const status = [
     formatUnitPosition(unit, play.document.units, displayUnit, t),
     describeUnitStatus(play, unit, displayUnit, t),
-  );
+  ].join('\n');
   useAnnouncement(joinParts(status, `${unit.facingDeg}°`));
 
   return (
     <Sheet
       title={t('nudge.title')}
       subtitle={status}
+      dimsBackground={false}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >

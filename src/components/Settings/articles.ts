@@ -12,7 +12,7 @@ export interface Article {
 const GUIDE_SECTIONS = [
   ['view', 'gesture-pinch'],
   ['move', 'cursor-move'],
-  ['pad', 'gesture-swipe'],
+  ['pad', 'hand-back-right-outline'],
   ['range', 'target'],
   ['sight', 'eye-outline'],
   ['threat', 'radar'],
