@@ -10,10 +10,13 @@ import type { WriteQueue } from './writeQueue';
 const INDEX_KEY = 'index';
 const DIRTY_FLAG_KEY_PREFIX = 'dirty:';
 
+/** Compiled, because every row is parsed before the first one is shown. */
+const summariesSchema = z.compile(z.array(boardSummarySchema));
+
 /** The index is derived from the documents, so any unreadable value can be replaced. */
 const INDEX_FORMAT: ValueFormat<BoardSummary[]> = {
   fieldName: 'summaries',
-  parseValue: (json) => z.array(boardSummarySchema).safeParse(json).data,
+  parseValue: (json) => summariesSchema.safeParse(json).data,
   protectedStatuses: [],
 };
 

@@ -19,15 +19,19 @@ export type ValidationResult = { ok: true; document: BoardDocument } | { ok: fal
 /** Every step of every turn, plus the deployment. */
 const SNAPSHOT_COUNT = { min: 0, max: LIMITS.turn.max * LIMITS.step.max + 1 };
 
-const documentSchema = z.object({
-  board: boardSchema,
-  terrain: createListSchema(terrainPieceSchema, LIMITS.terrainCount),
-  markers: createListSchema(markerSchema, LIMITS.markerCount),
-  units: createListSchema(unitSchema, LIMITS.unitCount),
-  pilots: createListSchema(pilotSchema, LIMITS.unitCount),
-  snapshots: createListSchema(z.unknown(), SNAPSHOT_COUNT),
-  meta: matchMetaSchema.nullable(),
-});
+// Without a JIT, a compiled schema parses about 8 times faster.
+const documentSchema = z.compile(
+  z.object({
+    board: boardSchema,
+    terrain: createListSchema(terrainPieceSchema, LIMITS.terrainCount),
+    markers: createListSchema(markerSchema, LIMITS.markerCount),
+    units: createListSchema(unitSchema, LIMITS.unitCount),
+    pilots: createListSchema(pilotSchema, LIMITS.unitCount),
+    snapshots: createListSchema(z.unknown(), SNAPSHOT_COUNT),
+    meta: matchMetaSchema.nullable(),
+  }),
+);
+const compiledSnapshotSchema = z.compile(snapshotSchema);
 
 function createFailure(error: z.ZodError, parentPath: Violation['path']): ValidationResult {
   const [issue] = error.issues;
@@ -43,7 +47,7 @@ export function validateDocument(value: unknown): ValidationResult {
   // zod collects every issue of a list, and 2 MB of invalid snapshots hold hundreds of thousands.
   const snapshots: Snapshot[] = [];
   for (const [index, json] of result.data.snapshots.entries()) {
-    const snapshotResult = snapshotSchema.safeParse(json);
+    const snapshotResult = compiledSnapshotSchema.safeParse(json);
     if (!snapshotResult.success) return createFailure(snapshotResult.error, ['snapshots', index]);
     snapshots.push(snapshotResult.data);
   }
