@@ -7,11 +7,13 @@ import { getFittedCamera } from '@/components/Board/useBoardView';
 import { DEFAULT_BOARD_SIZE } from '@/domain/board/boardEdits';
 import type { BoardSize } from '@/domain/board/types';
 import type { Point } from '@/domain/geometry/point';
-import { toScreenPoint } from '@/domain/view/camera';
+import { toBoardPoint, toScreenPoint } from '@/domain/view/camera';
 
 import { advanceTime } from './renderApp';
 
 const VIEWPORT = { width: 390, height: 480 };
+/** The `eventType` values of a native touch event. */
+const TOUCH_EVENT_TYPES = { down: 1, move: 2 };
 
 /** Sends one event as the native gesture handler would. `fireGestureHandler` cannot pause mid-gesture. */
 export async function emitGestureEvent(testId: string, event: object) {
@@ -24,7 +26,8 @@ export async function emitGestureEvent(testId: string, event: object) {
 export async function layOutBoard(board: BoardSize = DEFAULT_BOARD_SIZE) {
   fireEvent(screen.getByTestId('board-canvas'), 'layout', { nativeEvent: { layout: VIEWPORT } });
   await advanceTime();
-  const projectPoint = (point: Point) => toScreenPoint(point, getFittedCamera(board, VIEWPORT));
+  const camera = getFittedCamera(board, VIEWPORT);
+  const projectPoint = (point: Point) => toScreenPoint(point, camera);
 
   const changeState = (testId: string, oldState: State, state: State, point: Point) =>
     emitGestureEvent(testId, { oldState, state, ...projectPoint(point) });
@@ -41,10 +44,19 @@ export async function layOutBoard(board: BoardSize = DEFAULT_BOARD_SIZE) {
     await advanceTime();
   }
 
+  function sendTouches(eventType: number, points: Point[]) {
+    const allTouches = points.map(projectPoint);
+    return emitGestureEvent('board-pan', { state: State.ACTIVE, eventType, allTouches });
+  }
+
   return {
     startDrag: (point: Point) => startGesture('board-pan', point),
     moveDrag,
     endDrag: (point: Point) => endGesture('board-pan', point),
+    addSecondFinger: (first: Point, second: Point) => sendTouches(TOUCH_EVENT_TYPES.down, [first, second]),
+    moveFingers: (first: Point, second: Point) => sendTouches(TOUCH_EVENT_TYPES.move, [first, second]),
+    /** The board point under the move pad, which sits at the bottom centre of the viewport. */
+    movePadPoint: toBoardPoint({ x: VIEWPORT.width / 2, y: VIEWPORT.height - 20 }, camera),
 
     async dragBetween(from: Point, to: Point) {
       await startGesture('board-pan', from);

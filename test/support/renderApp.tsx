@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,18 +7,22 @@ import { AppProviders } from '@/components/Shell/AppProviders';
 import type { BoardDocument } from '@/domain/board/types';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 import { createPersistence } from '@/storage/createPersistence';
+import { AUTOSAVE_DELAY_MS } from '@/storage/writeQueue';
 import { createStores } from '@/store/createStores';
-import { createFakeServices } from '@test/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@test/fakes/fakeServices';
+import { createFakeStorage } from '@test/fakes/fakeStorage';
 
 const ROUTES_DIRECTORY = join(__dirname, '../../app');
 /** Long enough for storage reads and analysis slices, and well short of the autosave delay. */
 const SETTLE_DURATION_MS = 20;
+/** Just after local midnight, so that the UTC day differs in time zones east of Greenwich. */
+const LAUNCH_TIME = new Date(2027, 0, 8, 0, 30);
 
-interface RenderOptions {
+export interface RenderOptions {
   documents?: BoardDocument[];
   preferences?: Partial<Preferences>;
   path?: string;
-  services?: ReturnType<typeof createFakeServices>;
+  services?: FakeServices;
 }
 
 /** Stands in for Metro's `require.context`. `renderRouter` would replace Reanimated with a stateless mock. */
@@ -42,7 +46,7 @@ export async function renderApp({
   path = '/',
   services = createFakeServices(),
 }: RenderOptions = {}) {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
+  jest.useFakeTimers({ now: LAUNCH_TIME, doNotFake: ['queueMicrotask', 'nextTick'] });
   const persistence = createPersistence(services.storage, () => undefined);
   documents.forEach(persistence.saveDocument);
   if (preferences) persistence.savePreferences({ ...DEFAULT_PREFERENCES, ...preferences });
@@ -56,4 +60,28 @@ export async function renderApp({
   );
   await advanceTime();
   return { services, stores };
+}
+
+function copyStorage({ storage }: FakeServices) {
+  return createFakeStorage(Object.fromEntries(storage.entries));
+}
+
+/** Launches on what `services.storage` holds now. Queued writes are lost, as when the process is killed. */
+export function relaunchApp(services: FakeServices, path = '/') {
+  const storage = copyStorage(services);
+  screen.unmount();
+  return renderApp({ services: createFakeServices(storage), path });
+}
+
+export function waitForAutosave() {
+  return advanceTime(AUTOSAVE_DELAY_MS);
+}
+
+/** Waits for the autosave, then returns every readable document in storage, oldest first. */
+export async function readSavedDocuments(services: FakeServices) {
+  await waitForAutosave();
+  const persistence = createPersistence(copyStorage(services), () => undefined);
+  const { summaries } = await persistence.loadLibrary();
+  const results = await Promise.all(summaries.map(({ id }) => persistence.loadDocument(id)));
+  return results.flatMap((result) => (result.status === 'ready' ? [result.document] : []));
 }
