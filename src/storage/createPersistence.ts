@@ -6,8 +6,6 @@ import { createRosterRepository, type RosterRepository } from './rosterRepositor
 import { createSplitStorage } from './splitStorage';
 import { createWriteQueue } from './writeQueue';
 
-export type { DocumentLoadResult } from './documentStorage';
-
 export interface Persistence extends BoardRepository, RosterRepository, PreferencesRepository {
   /** Attempts every queued write now. Never rejects. */
   flushWrites: () => Promise<void>;

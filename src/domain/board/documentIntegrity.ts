@@ -15,16 +15,16 @@ function createRuleViolation(rule: RuleName, path: Path): Violation {
   return { path, constraint: { kind: 'rule', rule } };
 }
 
-/** Returns the first violation that `checkItem` reports for `items`, which are located at `path`. */
+/** Returns the first violation in `items`. `checkItem` reports paths relative to its item. */
 function checkItems<Item>(
   items: Item[] | undefined,
-  path: Path,
-  checkItem: (item: Item, itemPath: Path, index: number) => Violation | null,
+  listName: string,
+  checkItem: (item: Item, index: number) => Violation | null,
 ): Violation | null {
   if (!items) return null;
   for (let index = 0; index < items.length; index += 1) {
-    const violation = checkItem(items[index], [...path, index], index);
-    if (violation) return violation;
+    const violation = checkItem(items[index], index);
+    if (violation) return { ...violation, path: [listName, index, ...violation.path] };
   }
   return null;
 }
@@ -40,22 +40,18 @@ function checkUniqueIds(document: BoardDocument): Violation | null {
   return null;
 }
 
-function checkPointOnBoard(point: Point, board: BoardSize, path: Path): Violation | null {
+function checkPointOnBoard(point: Point, board: BoardSize): Violation | null {
   const xLimit = { min: 0, max: board.widthIn };
   const yLimit = { min: 0, max: board.heightIn };
-  if (!isWithinLimit(point.x, xLimit))
-    return { path: [...path, 'x'], constraint: { kind: 'length', ...xLimit } };
-  if (!isWithinLimit(point.y, yLimit))
-    return { path: [...path, 'y'], constraint: { kind: 'length', ...yLimit } };
+  if (!isWithinLimit(point.x, xLimit)) return { path: ['x'], constraint: { kind: 'length', ...xLimit } };
+  if (!isWithinLimit(point.y, yLimit)) return { path: ['y'], constraint: { kind: 'length', ...yLimit } };
   return null;
 }
 
-function checkPoseOnBoard(pose: Unit | UnitState, board: BoardSize, path: Path): Violation | null {
+function checkPoseOnBoard(pose: Unit | UnitState, board: BoardSize): Violation | null {
   return (
-    checkPointOnBoard(pose, board, path) ??
-    checkItems(pose.waypoints, [...path, 'waypoints'], (waypoint, waypointPath) =>
-      checkPointOnBoard(waypoint, board, waypointPath),
-    )
+    checkPointOnBoard(pose, board) ??
+    checkItems(pose.waypoints, 'waypoints', (waypoint) => checkPointOnBoard(waypoint, board))
   );
 }
 
@@ -67,30 +63,30 @@ function checkDialIndex(dialIndex: number | null, pilot: Pilot | undefined, path
 }
 
 function checkUnits({ board, units, pilots }: BoardDocument): Violation | null {
-  return checkItems(units, ['units'], (unit, path) => {
+  return checkItems(units, 'units', (unit) => {
     if (unit.pilotId !== null) {
-      if (unit.type !== 'mech') return createRuleViolation('pilotOnMech', [...path, 'pilotId']);
+      if (unit.type !== 'mech') return createRuleViolation('pilotOnMech', ['pilotId']);
       const isLinked = pilots.some((pilot) => pilot.id === unit.pilotId && pilot.unitId === unit.id);
-      if (!isLinked) return createRuleViolation('reference', [...path, 'pilotId']);
+      if (!isLinked) return createRuleViolation('reference', ['pilotId']);
     }
-    return checkPoseOnBoard(unit, board, path);
+    return checkPoseOnBoard(unit, board);
   });
 }
 
 function checkPilots({ units, pilots }: BoardDocument): Violation | null {
-  return checkItems(pilots, ['pilots'], (pilot, path) =>
+  return checkItems(pilots, 'pilots', (pilot) =>
     units.some((unit) => unit.id === pilot.unitId && unit.pilotId === pilot.id)
-      ? checkDialIndex(pilot.currentDialIndex, pilot, [...path, 'currentDialIndex'])
-      : createRuleViolation('reference', [...path, 'unitId']),
+      ? checkDialIndex(pilot.currentDialIndex, pilot, ['currentDialIndex'])
+      : createRuleViolation('reference', ['unitId']),
   );
 }
 
 function checkSnapshotOrder(document: BoardDocument): Violation | null {
   const { board, snapshots } = document;
-  const violation = checkItems(snapshots, ['snapshots'], (snapshot, path, index) => {
+  const violation = checkItems(snapshots, 'snapshots', (snapshot, index) => {
     const isAscending = index === 0 || compareTurnSteps(snapshots[index - 1], snapshot) < 0;
     const isStepValid = snapshot.step > 0 || snapshot.turn === 1;
-    return isAscending && isStepValid ? null : createRuleViolation('snapshotOrder', [...path, 'step']);
+    return isAscending && isStepValid ? null : createRuleViolation('snapshotOrder', ['step']);
   });
   const lastSnapshot = snapshots.at(-1);
   if (violation || !lastSnapshot || isGameOver(document)) return violation;
@@ -110,19 +106,19 @@ function checkSnapshotContents({
   const terrainIds = new Set(terrain.map((piece) => piece.id));
   const pilotsByUnitId = new Map(pilots.map((pilot) => [pilot.unitId, pilot]));
 
-  return checkItems(snapshots, ['snapshots'], (snapshot, snapshotPath) => {
+  return checkItems(snapshots, 'snapshots', (snapshot) => {
     const listedUnitIds = new Set<string>();
     return (
-      checkItems(snapshot.destroyedTerrainIds, [...snapshotPath, 'destroyedTerrainIds'], (id, path) =>
-        terrainIds.has(id) ? null : createRuleViolation('reference', path),
+      checkItems(snapshot.destroyedTerrainIds, 'destroyedTerrainIds', (id) =>
+        terrainIds.has(id) ? null : createRuleViolation('reference', []),
       ) ??
-      checkItems(snapshot.units, [...snapshotPath, 'units'], (state, path) => {
-        if (!unitIds.has(state.unitId)) return createRuleViolation('reference', [...path, 'unitId']);
-        if (listedUnitIds.has(state.unitId)) return createRuleViolation('uniqueId', [...path, 'unitId']);
+      checkItems(snapshot.units, 'units', (state) => {
+        if (!unitIds.has(state.unitId)) return createRuleViolation('reference', ['unitId']);
+        if (listedUnitIds.has(state.unitId)) return createRuleViolation('uniqueId', ['unitId']);
         listedUnitIds.add(state.unitId);
         return (
-          checkPoseOnBoard(state, board, path) ??
-          checkDialIndex(state.dialIndex, pilotsByUnitId.get(state.unitId), [...path, 'dialIndex'])
+          checkPoseOnBoard(state, board) ??
+          checkDialIndex(state.dialIndex, pilotsByUnitId.get(state.unitId), ['dialIndex'])
         );
       })
     );

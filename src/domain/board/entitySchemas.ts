@@ -22,8 +22,8 @@ const dialIndexSchema = createNumberSchema('integer', { min: 0, max: LIMITS.dial
 
 export const nameSchema = createTextSchema(LIMITS.nameLength);
 export const labelSchema = createTextSchema(LIMITS.labelLength);
-export const noteSchema = createTextSchema(LIMITS.noteLength);
-export const coordinateSchema = createNumberSchema('length', LIMITS.shapeCoordinateIn);
+const noteSchema = createTextSchema(LIMITS.noteLength);
+const coordinateSchema = createNumberSchema('length', LIMITS.shapeCoordinateIn);
 
 const pointSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 const waypointsSchema = createListSchema(pointSchema, LIMITS.waypointCount).optional();
