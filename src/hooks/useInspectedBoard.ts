@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { findById } from '@/domain/board/lookup';
 import type { BoardPosition, Unit } from '@/domain/board/types';
@@ -36,7 +36,8 @@ export function useInspectedBoard(
 ): InspectedBoard {
   const { haptics } = useServices();
   const [inspection, setInspection] = useState(INITIAL_INSPECTION);
-  const inspectedScene = createInspectedScene(position, inspection, buildBlockerIndex(position.terrain));
+  const blockerIndex = useMemo(() => buildBlockerIndex(position.terrain), [position.terrain]);
+  const inspectedScene = createInspectedScene(position, inspection, blockerIndex);
   const threat = useThreatOverlay(
     position,
     inspection.isThreatShown ? inspectedScene.selectedUnit : null,

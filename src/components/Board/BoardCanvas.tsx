@@ -66,7 +66,13 @@ export function BoardCanvas({
               {/* A pan or pinch past the drawn area shows this overview until the release redraws it. */}
               {isCropped && (
                 <ProjectedView projection={{ camera: fittedCamera, viewport, magnification: 1 }}>
-                  <TerrainLayer {...boardSize} terrain={terrain} markers={markers} showGrid={false} />
+                  <TerrainLayer
+                    {...boardSize}
+                    terrain={terrain}
+                    markers={markers}
+                    showGrid={false}
+                    showTextures={false}
+                  />
                 </ProjectedView>
               )}
               <ProjectedView projection={projection}>

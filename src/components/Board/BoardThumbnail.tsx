@@ -12,8 +12,10 @@ import { TableShapes } from './shapes/TableShapes';
 /** The board is drawn at this size and scaled down, which thins its strokes in proportion. */
 const DRAWING_SIZE = 220;
 const DRAWING_BOUNDS = getViewportBounds({ width: DRAWING_SIZE, height: DRAWING_SIZE });
+/** Terrain textures are too fine to see in a smaller thumbnail. */
+const MIN_TEXTURED_SIZE = 100;
 
-function ThumbnailDrawing({ position }: { position: BoardPosition }): ReactNode {
+function ThumbnailDrawing({ position, size }: { position: BoardPosition; size: number }): ReactNode {
   const { board, terrain, markers, units } = position;
   const camera = fitCamera(getBoardBounds(board), DRAWING_BOUNDS);
 
@@ -25,6 +27,7 @@ function ThumbnailDrawing({ position }: { position: BoardPosition }): ReactNode 
         terrain={terrain}
         markers={markers}
         showGrid={false}
+        showTextures={size >= MIN_TEXTURED_SIZE}
         camera={camera}
       />
       {units.map((unit) => {
@@ -53,7 +56,7 @@ interface Props {
 export function BoardThumbnail({ position, size }: Props): ReactNode {
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      {position && <ThumbnailDrawing position={position} />}
+      {position && <ThumbnailDrawing position={position} size={size} />}
     </View>
   );
 }

@@ -43,6 +43,7 @@ export function SceneLayers({ scene, preferences, glide }: SceneProps): ReactNod
         terrain={terrain}
         markers={markers}
         showGrid={showGrid}
+        showTextures
       />
       {threat && <ThreatLayer widthIn={widthIn} heightIn={heightIn} map={threat.map} />}
       <EdgeRulers widthIn={widthIn} heightIn={heightIn} displayUnit={displayUnit} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { SIZES, SPACING } from '@/constants/designTokens';
 import { getBoardBounds } from '@/domain/board/boardArea';
@@ -56,9 +56,10 @@ export function getFittedCamera(board: BoardSize, { width, height }: Size): Came
 export function useBoardView({ widthIn, heightIn }: BoardSize): BoardView {
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [userCamera, setUserCamera] = useState<Camera | null>(null);
-  const boardSize = { widthIn, heightIn };
+  // React Compiler would recreate these two with `userCamera`, which would redraw the overview after every pan.
+  const boardSize = useMemo(() => ({ widthIn, heightIn }), [widthIn, heightIn]);
+  const fittedCamera = useMemo(() => getFittedCamera(boardSize, viewport), [boardSize, viewport]);
   const boardBounds = getBoardBounds(boardSize);
-  const fittedCamera = getFittedCamera(boardSize, viewport);
   const camera = userCamera ?? fittedCamera;
   const visibleBounds = getVisibleBounds(camera, viewport);
   const drawnBounds = expandBounds(visibleBounds, OVERSCAN_PT / camera.scale);

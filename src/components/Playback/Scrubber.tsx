@@ -1,18 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AdjustableView } from '@/components/Common/AdjustableView';
-import { AppText } from '@/components/Common/AppText';
 import { COLORS, RADII } from '@/constants/designTokens';
 import type { TurnSummary } from '@/domain/timeline/turnSummaries';
-import { getLabelledTurns, getSnapshotAt, getSnapshotOffset } from '@/domain/view/scrubberScale';
+import { getSnapshotAt, getSnapshotOffset } from '@/domain/view/scrubberScale';
 
+import { ScrubberLabels } from './ScrubberLabels';
 import { ScrubberMarks, ScrubberTrack, TRACK_CENTER_Y } from './ScrubberTrack';
 
 const THUMB_SIZE = 22;
-const LABEL_CHARACTER_WIDTH = 13;
 
 interface Props {
   turns: TurnSummary[];
@@ -33,9 +32,8 @@ export function Scrubber({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const scale = { width, snapshotCount };
-  const labelWidth =
-    t('playback.turnBadge', { turn: turns[turns.length - 1].turn }).length * LABEL_CHARACTER_WIDTH;
+  // React Compiler would recreate this with `snapshotIndex`, which would redraw the tracks on every seek.
+  const scale = useMemo(() => ({ width, snapshotCount }), [width, snapshotCount]);
   const thumbOffset = getSnapshotOffset(snapshotIndex, scale);
 
   function seekToTouch({ x }: { x: number }): void {
@@ -63,15 +61,7 @@ export function Scrubber({
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
           <View style={styles.drawing}>
-            {getLabelledTurns(turns, scale, labelWidth).map(({ turn, offset }) => (
-              <AppText
-                key={turn}
-                variant={turn === currentTurn ? 'counter' : 'mono'}
-                style={[styles.label, { left: offset }]}
-              >
-                {t('playback.turnBadge', { turn })}
-              </AppText>
-            ))}
+            <ScrubberLabels turns={turns} scale={scale} currentTurn={currentTurn} />
             <ScrubberTrack turns={turns} scale={scale} color={COLORS.borderStrong} />
             <View style={[styles.progress, { width: thumbOffset }]}>
               <ScrubberTrack turns={turns} scale={scale} color={COLORS.primary} />
@@ -89,7 +79,6 @@ const styles = StyleSheet.create({
   container: { height: 52 },
   surface: { flex: 1 },
   drawing: { flex: 1, pointerEvents: 'none' },
-  label: { position: 'absolute', top: 0 },
   progress: { position: 'absolute', height: '100%', overflow: 'hidden' },
   thumb: {
     position: 'absolute',

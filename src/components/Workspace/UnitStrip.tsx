@@ -1,11 +1,13 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { UnitGlyph } from '@/components/Board/UnitGlyph';
+import { useLatestCallback } from '@/components/Board/useLatestCallback';
 import { Touchable } from '@/components/Common/Touchable';
 import { COLORS, RADII, SIZES } from '@/constants/designTokens';
 import { getSideUnits } from '@/domain/board/addUnits';
+import { getById } from '@/domain/board/lookup';
 import { SIDES, type BoardPosition, type Unit } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
 
@@ -29,6 +31,22 @@ function EndFade(): ReactNode {
   );
 }
 
+/** No `Unit`, so that `memo` skips a button whose unit has only moved. */
+interface UnitButtonProps extends Pick<Unit, 'id' | 'name' | 'type' | 'side' | 'destroyed'> {
+  badge: string;
+  isSelected: boolean;
+  onPress: (unitId: string) => void;
+}
+
+const UnitButton = memo(function UnitButton(props: UnitButtonProps): ReactNode {
+  const { id, name, badge, isSelected, onPress, ...appearance } = props;
+  return (
+    <Touchable aria-label={`${name} ${badge}`} aria-selected={isSelected} onPress={() => onPress(id)}>
+      <UnitGlyph unit={appearance} badge={badge} isSelected={isSelected} />
+    </Touchable>
+  );
+});
+
 interface Props {
   position: BoardPosition;
   selectedUnitId: string | undefined;
@@ -36,6 +54,8 @@ interface Props {
 }
 
 export function UnitStrip({ position, selectedUnitId, onPressUnit }: Props): ReactNode {
+  const pressUnit = useLatestCallback((unitId: string) => onPressUnit(getById(position.units, unitId)));
+
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -45,17 +65,15 @@ export function UnitStrip({ position, selectedUnitId, onPressUnit }: Props): Rea
         contentContainerStyle={styles.units}
       >
         {SIDES.flatMap((side) => getSideUnits(position, side)).map((unit) => {
-          const badge = getUnitBadge(unit, position.units);
-          const isSelected = unit.id === selectedUnitId;
+          const { id, name, type, side, destroyed } = unit;
           return (
-            <Touchable
-              key={unit.id}
-              aria-label={`${unit.name} ${badge}`}
-              aria-selected={isSelected}
-              onPress={() => onPressUnit(unit)}
-            >
-              <UnitGlyph unit={unit} badge={badge} isSelected={isSelected} />
-            </Touchable>
+            <UnitButton
+              key={id}
+              {...{ id, name, type, side, destroyed }}
+              badge={getUnitBadge(unit, position.units)}
+              isSelected={id === selectedUnitId}
+              onPress={pressUnit}
+            />
           );
         })}
       </ScrollView>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A line from `start` to the drag point: a view stretched on the UI thread, so nothing is redrawn. */
-export function DragLine({ start, color }: Props): ReactNode {
+export const DragLine = memo(function DragLine({ start, color }: Props): ReactNode {
   const { camera } = useProjection();
   const { dragPoint } = useDragContext();
   const from = toScreenPoint(start, camera);
@@ -34,7 +34,7 @@ export function DragLine({ start, color }: Props): ReactNode {
   });
 
   return <Animated.View style={[styles.line, { backgroundColor: color }, lineStyle]} />;
-}
+});
 
 const styles = StyleSheet.create({
   line: {

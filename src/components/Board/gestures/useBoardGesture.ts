@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Gesture, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -48,18 +49,12 @@ function getTravel(start: ScreenPoint, current: ScreenPoint, camera: Camera): Po
   return subtractPoints(toBoardPoint(current, camera), toBoardPoint(start, camera));
 }
 
-/** Recognizes tap, drag, pan and pinch on the UI thread. React hears of the camera only on release. */
-export function useBoardGesture({
-  board,
-  viewport,
-  liveCamera,
-  controller,
-  handlers,
-  onCameraChange,
-}: Options): ComposedGesture {
+function createBoardGesture(
+  { board, viewport, liveCamera, controller, handlers, onCameraChange }: Options,
+  gestureState: SharedValue<GestureState>,
+): ComposedGesture {
   const { dragPoint, labelAnchor } = controller;
   const { pressTarget, handlePress, handleMove, handleDrop, handleCancel, handleTap } = handlers;
-  const gestureState = useSharedValue<GestureState>({ kind: 'idle' });
 
   const pan = Gesture.Pan()
     .withTestId('board-pan')
@@ -133,4 +128,10 @@ export function useBoardGesture({
     });
 
   return Gesture.Race(pan, tap);
+}
+
+/** Recognizes tap, drag, pan and pinch on the UI thread. React hears of the camera only on release. */
+export function useBoardGesture(options: Options): ComposedGesture {
+  const gestureState = useSharedValue<GestureState>({ kind: 'idle' });
+  return useMemo(() => createBoardGesture(options, gestureState), [options, gestureState]);
 }

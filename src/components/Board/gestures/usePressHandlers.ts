@@ -9,6 +9,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { NO_DRAG, type BoardDrag, type DragController } from './DragContext';
 import { isOnMovePad, type MovePadProps } from './MovePad';
+import { useLatestCallback } from '../useLatestCallback';
 
 type DragMotion = Pick<BoardDrag, 'origin' | 'constraint'>;
 
@@ -91,5 +92,13 @@ export function usePressHandlers(
     else interaction.onTap(boardPoint);
   }
 
-  return { pressTarget, handlePress, handleMove, handleDrop, handleCancel, handleTap };
+  return {
+    pressTarget,
+    // `interaction` changes with every edit, and new handlers would rebuild the gesture's worklets.
+    handlePress: useLatestCallback(handlePress),
+    handleTap: useLatestCallback(handleTap),
+    handleMove,
+    handleDrop,
+    handleCancel,
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { getBoardBounds } from '@/domain/board/boardArea';
 import type { BoardPosition, Unit } from '@/domain/board/types';
@@ -33,12 +33,17 @@ interface Props {
   selectedUnit?: Unit | null;
 }
 
-export function LabelLayer({ labels, position, selectedUnit = null }: Props): ReactNode {
+function PlacedLabels({ labels, position, selectedUnit = null }: Props): ReactNode {
   const { camera, viewport } = useProjection();
   const draggedUnitId = useDraggedUnitId();
+  // Edge guides pass new `labels` on every frame of a drag, while the obstacles stay the same.
+  const obstacles = useMemo(
+    () => listLabelObstacles(position, selectedUnit, camera),
+    [position, selectedUnit, camera],
+  );
   const boardArea = expandBounds(toScreenBounds(getBoardBounds(position.board), camera), EDGE_TOLERANCE_PT);
   const visibleArea = intersectBounds(boardArea, getViewportBounds(viewport));
-  if (!visibleArea || labels.length === 0) return null;
+  if (!visibleArea) return null;
 
   const requests = labels.map(({ text, anchor, scale }) => {
     const size = measureLabel(text, scale);
@@ -49,7 +54,7 @@ export function LabelLayer({ labels, position, selectedUnit = null }: Props): Re
       ),
     };
   });
-  const centers = placeLabels(requests, listLabelObstacles(position, selectedUnit, camera), viewport);
+  const centers = placeLabels(requests, obstacles, viewport);
 
   return labels.map(({ text, color, scale, followedUnitId, measuredUnitIds }, index) => {
     const center = centers[index];
@@ -60,4 +65,8 @@ export function LabelLayer({ labels, position, selectedUnit = null }: Props): Re
       </DragFollower>
     );
   });
+}
+
+export function LabelLayer(props: Props): ReactNode {
+  return props.labels.length > 0 && <PlacedLabels {...props} />;
 }

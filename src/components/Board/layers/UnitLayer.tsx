@@ -6,7 +6,7 @@ import type { BoardPosition } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
 import type { DisplayUnit } from '@/domain/preferences';
 import { isOverlapping } from '@/domain/rules/overlap';
-import { formatUnitPosition, joinParts } from '@/i18n/formatText';
+import { formatUnitPosition } from '@/i18n/formatText';
 
 import { GlidingView, type Glide } from './GlidingView';
 import { UnitToken } from './UnitToken';
@@ -30,19 +30,13 @@ export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
     const badge = getUnitBadge(unit, units);
     const pilot = destroyed ? undefined : findPilot(position, unit);
     const dialValue = pilot && getCurrentDialStep(pilot).value;
-    const hasOverlap = isOverlapping(unit, units);
-    const label = joinParts(
-      formatUnitPosition(unit, units, displayUnit, t),
-      dialValue !== undefined && t('board.tokenDial', { value: dialValue }),
-      destroyed && t('play.destroyed'),
-      hasOverlap && t('play.overlapping'),
-    );
     const token = (
       <UnitToken
         key={id}
         unitId={id}
-        isOverlapping={hasOverlap}
-        {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue, label }}
+        positionLabel={formatUnitPosition(unit, units, displayUnit, t)}
+        isOverlapping={isOverlapping(unit, units)}
+        {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue }}
       />
     );
 

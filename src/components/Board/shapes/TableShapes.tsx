@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import { memo, useMemo, type ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
 
 import { COLORS } from '@/constants/designTokens';
 import { getBoardBounds } from '@/domain/board/boardArea';
@@ -17,6 +17,7 @@ const MAJOR_GRID_STEP_IN = 3;
 /** The parts of a board that do not move during play. */
 export interface TableProps extends Layout, BoardSize {
   showGrid: boolean;
+  showTextures: boolean;
 }
 
 function createGridPath({ widthIn, heightIn }: BoardSize, stepIn: number, camera: Camera): string {
@@ -30,14 +31,16 @@ function createGridPath({ widthIn, heightIn }: BoardSize, stepIn: number, camera
   return path;
 }
 
-export function TableShapes({
+const ScaledTable = memo(function ScaledTable({
   widthIn,
   heightIn,
   terrain,
   markers,
   showGrid,
-  camera,
-}: TableProps & { camera: Camera }): ReactNode {
+  showTextures,
+  scale,
+}: TableProps & { scale: number }): ReactNode {
+  const camera = useMemo(() => ({ scale, offsetX: 0, offsetY: 0 }), [scale]);
   const size = { widthIn, heightIn };
   const edgePath = createPolygonPath(getBoundsCorners(toScreenBounds(getBoardBounds(size), camera)));
   const zones = markers.filter((marker) => marker.type !== 'objective');
@@ -53,11 +56,20 @@ export function TableShapes({
       ))}
       <Path d={edgePath} fill="none" stroke={COLORS.borderStrong} strokeWidth={1.5} strokeLinejoin="round" />
       {terrain.map((piece) => (
-        <TerrainShape key={piece.id} piece={piece} camera={camera} />
+        <TerrainShape key={piece.id} piece={piece} camera={camera} showTextures={showTextures} />
       ))}
       {objectives.map((objective) => (
         <MarkerShape key={objective.id} marker={objective} camera={camera} />
       ))}
     </>
+  );
+});
+
+/** The camera's offset is one transform, so that a pan changes no path. */
+export function TableShapes({ camera, ...table }: TableProps & { camera: Camera }): ReactNode {
+  return (
+    <G transform={`translate(${camera.offsetX} ${camera.offsetY})`}>
+      <ScaledTable {...table} scale={camera.scale} />
+    </G>
   );
 }
