@@ -9,7 +9,7 @@ import { StatusChip } from '@/components/Common/StatusChip';
 import { Touchable } from '@/components/Common/Touchable';
 import { RESULT_COLORS, SPACING } from '@/constants/designTokens';
 import type { BoardSummary } from '@/domain/board/boardSummary';
-import { useStoredDocument } from '@/hooks/useStoredDocument';
+import { useStoredPosition } from '@/hooks/useStoredDocument';
 import { formatEditedDate, formatFullDate } from '@/i18n/formatDate';
 import { joinParts } from '@/i18n/formatText';
 
@@ -36,7 +36,7 @@ interface Props extends RecordCardProps {
 
 export function RecordCard({ summary, showsMatchDate = false, onPress, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const document = useStoredDocument(summary);
+  const position = useStoredPosition(summary);
   const { name, missionName, match } = summary;
   const result = match && t(`matches.results.${match.result}`);
   const subtitle = joinParts(
@@ -55,7 +55,7 @@ export function RecordCard({ summary, showsMatchDate = false, onPress, children 
         style={[layout.fill, styles.content]}
         onPress={onPress}
       >
-        <BoardThumbnail position={document} size={72} />
+        <BoardThumbnail position={position} size={72} />
         <View style={[layout.fill, styles.text]}>
           <View style={layout.row}>
             <AppText variant="title" numberOfLines={2} style={layout.shrink}>
