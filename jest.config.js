@@ -27,7 +27,7 @@ const PLATFORM_SETUP = [...LOGIC_SETUP, '<rootDir>/test/setupNativeMocks.ts'];
 
 module.exports = {
   // The first screen test of a file loads the whole app, and compiles it when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createProject('logic', 'ios', LOGIC_TESTS, LOGIC_SETUP),
     createProject('ios', 'ios', PLATFORM_TESTS, PLATFORM_SETUP),

@@ -12,7 +12,7 @@ import type {
 } from '@/domain/board/types';
 import type { Geometry } from '@/domain/geometry/outline';
 
-export const TIMESTAMP = '2027-01-06T10:00:00.000Z';
+const TIMESTAMP = '2027-01-06T10:00:00.000Z';
 
 /** Returns a function that yields `prefix-1`, `prefix-2` and so on. */
 export function createIdSequence(prefix = 'id') {

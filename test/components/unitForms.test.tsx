@@ -125,6 +125,16 @@ describe('the unit panel', () => {
     expect(getButton('Lancer 2 A2')).toBeSelected();
   });
 
+  it('keeps typed text when the deletion of a recorded unit is cancelled', async () => {
+    await openLancerPanel(RECORDED_GAME);
+    await fillField('Name', 'Vanguard');
+
+    await pressButton('Delete');
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vanguard');
+  });
+
   it('offers Mark destroyed in place of deleting a recorded unit', async () => {
     await openLancerPanel(RECORDED_GAME);
 

@@ -22,6 +22,7 @@ import { usePreferencesStore } from '@/store/usePreferencesStore';
 import { DataDock } from './DataDock';
 import { createDataInteraction } from './dataInteraction';
 import { DataSheets } from './DataSheets';
+import { DeleteUnitDialog } from './DeleteUnitDialog';
 import { EdgeGuides, toBaseOutline } from './EdgeGuides';
 import { PolygonDraftLayer } from './PolygonDraftLayer';
 import { ShapeHandles } from './ShapeHandles';
@@ -123,6 +124,7 @@ export function DataMode({ editor, view }: Props): ReactNode {
     >
       <DataDock data={data} commands={commands} />
       <DataSheets data={data} commands={commands} view={view} />
+      {selectedUnit && data.isConfirmingDeletion && <DeleteUnitDialog data={data} unit={selectedUnit} />}
     </BoardLayout>
   );
 }

@@ -12,7 +12,6 @@ import type { Side, UnitTemplate } from '@/domain/board/types';
 import { getPivot } from '@/domain/geometry/outline';
 
 import { CopySideSheet } from './CopySideSheet';
-import { DeleteUnitDialog } from './DeleteUnitDialog';
 import { ShapeListSheet } from './ShapeListSheet';
 import { SymmetrySheet } from './SymmetrySheet';
 import { UnitSheet } from './UnitSheet';
@@ -57,8 +56,6 @@ export function DataSheets({ data, commands, view }: Props): ReactNode {
       return <ZoneSheet markers={document.markers} onStart={commands.startShape} onClose={onClose} />;
     case 'unit':
       return selectedUnit && <UnitSheet data={data} unit={selectedUnit} onClose={onClose} />;
-    case 'deleteUnit':
-      return selectedUnit && <DeleteUnitDialog unit={selectedUnit} applyEdit={applyEdit} onClose={onClose} />;
     case 'shapeList':
       return <ShapeListSheet shapes={getShapes(document)} onSelect={selectShape} onClose={onClose} />;
     case 'boardSymmetry':

@@ -5,20 +5,21 @@ import { Button } from '@/components/Common/Button';
 import { ConfirmDialog } from '@/components/Common/ConfirmDialog';
 import type { DocumentEdit, Unit } from '@/domain/board/types';
 import { deleteUnit, setUnitDestroyed } from '@/domain/board/unitEdits';
-import type { ApplyEdit } from '@/hooks/useDocumentEditor';
+
+import type { DataState } from './useDataState';
 
 interface Props {
+  data: DataState;
   unit: Unit;
-  applyEdit: ApplyEdit;
-  onClose: () => void;
 }
 
-export function DeleteUnitDialog({ unit, applyEdit, onClose }: Props): ReactNode {
+export function DeleteUnitDialog({ data, unit }: Props): ReactNode {
   const { t } = useTranslation();
 
   function applyAndClose(edit: DocumentEdit): void {
-    applyEdit(edit);
-    onClose();
+    data.applyEdit(edit);
+    data.setIsConfirmingDeletion(false);
+    data.setSheet(null);
   }
 
   return (
@@ -27,7 +28,7 @@ export function DeleteUnitDialog({ unit, applyEdit, onClose }: Props): ReactNode
       message={t('units.deleteRecordedMessage', { name: unit.name })}
       confirmLabel={t('common.delete')}
       onConfirm={() => applyAndClose((document) => deleteUnit(document, unit.id))}
-      onCancel={onClose}
+      onCancel={() => data.setIsConfirmingDeletion(false)}
     >
       {!unit.destroyed && (
         <Button

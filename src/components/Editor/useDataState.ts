@@ -10,15 +10,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import type { ApplyEdit, DocumentEditor } from '@/hooks/useDocumentEditor';
 
 type DataSheetName =
-  | 'addUnit'
-  | 'copySide'
-  | 'zone'
-  | 'unit'
-  | 'deleteUnit'
-  | 'label'
-  | 'shapeSymmetry'
-  | 'boardSymmetry'
-  | 'shapeList';
+  'addUnit' | 'copySide' | 'zone' | 'unit' | 'label' | 'shapeSymmetry' | 'boardSymmetry' | 'shapeList';
 
 export interface PolygonDraft {
   role: ShapeRole;
@@ -39,6 +31,9 @@ export interface DataState {
   /** The polygon whose vertices are being tapped out. */
   polygonDraft: PolygonDraft | null;
   sheet: DataSheetName | null;
+  /** Separate from `sheet`, so that the question opens above the unit's panel and keeps what was typed there. */
+  isConfirmingDeletion: boolean;
+  setIsConfirmingDeletion: (isConfirming: boolean) => void;
   setSelection: (selection: Selection | null) => void;
   setPolygonDraft: (draft: PolygonDraft | null) => void;
   setSheet: (sheet: DataSheetName | null) => void;
@@ -51,6 +46,7 @@ export function useDataState(editor: DocumentEditor): DataState {
   const [selection, setSelection] = useState<Selection | null>(null);
   const [polygonDraft, setPolygonDraft] = useState<PolygonDraft | null>(null);
   const [sheet, setSheet] = useState<DataSheetName | null>(null);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const selectedId = selection?.id ?? null;
   const selectedShape = findById(getShapes(document), selectedId);
   const vertexIndex = selection?.vertexIndex;
@@ -66,6 +62,8 @@ export function useDataState(editor: DocumentEditor): DataState {
       vertexIndex !== undefined && selectedShape?.geometry.points[vertexIndex] ? vertexIndex : undefined,
     polygonDraft,
     sheet,
+    isConfirmingDeletion,
+    setIsConfirmingDeletion,
     setSelection,
     setPolygonDraft,
     setSheet,

@@ -29,9 +29,12 @@ export function useUnitCommands(data: DataState, unit: Unit): UnitCommands {
       data.setSheet(null);
     },
     requestDeletion: () => {
-      const isRecorded = isUnitRecorded(data.document, unit.id);
-      if (!isRecorded) data.applyEdit((document) => deleteUnit(document, unit.id));
-      data.setSheet(isRecorded ? 'deleteUnit' : null);
+      if (isUnitRecorded(data.document, unit.id)) {
+        data.setIsConfirmingDeletion(true);
+        return;
+      }
+      data.applyEdit((document) => deleteUnit(document, unit.id));
+      data.setSheet(null);
     },
   };
 }
