@@ -10,7 +10,7 @@ import type { LoadStatus } from '@/store/loadStatus';
 import { useRosterStore } from '@/store/useRosterStore';
 
 interface Roster {
-  /** Callers change the roster only while this is `ready`, so an unreadable one is never overwritten. */
+  /** The roster may be changed only while this is `ready`. */
   status: LoadStatus;
   /** Empty unless `status` is `ready`. */
   templates: UnitTemplate[];

@@ -19,11 +19,14 @@ export interface RosterRepository {
   /** Resolves to null when no roster was ever saved. Rejects when the stored roster is unreadable. */
   loadRoster: () => Promise<UnitTemplate[] | null>;
   saveRoster: (templates: UnitTemplate[]) => void;
+  /** Like `saveRoster`, but also replaces an unreadable roster. Call it only after the user has confirmed. */
+  replaceRoster: (templates: UnitTemplate[]) => void;
 }
 
 export function createRosterRepository(storage: KeyValueStorage, queue: WriteQueue): RosterRepository {
   const { readValue, writeValue } = createVersionedStorage(storage, ROSTER_FORMAT);
   let latestTemplates: UnitTemplate[] | null = null;
+  let isReplacementPending = false;
 
   async function loadRoster(): Promise<UnitTemplate[] | null> {
     if (latestTemplates) return latestTemplates;
@@ -35,8 +38,17 @@ export function createRosterRepository(storage: KeyValueStorage, queue: WriteQue
 
   function saveRoster(templates: UnitTemplate[]): void {
     latestTemplates = templates;
-    queue.enqueueWrite(ROSTER_KEY, () => writeValue(ROSTER_KEY, templates));
+    queue.enqueueWrite(ROSTER_KEY, async () => {
+      if (isReplacementPending) await storage.removeItem(ROSTER_KEY);
+      isReplacementPending = false;
+      await writeValue(ROSTER_KEY, templates);
+    });
   }
 
-  return { loadRoster, saveRoster };
+  function replaceRoster(templates: UnitTemplate[]): void {
+    isReplacementPending = true;
+    saveRoster(templates);
+  }
+
+  return { loadRoster, saveRoster, replaceRoster };
 }

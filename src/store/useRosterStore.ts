@@ -12,6 +12,7 @@ export interface RosterState {
   savedTemplates: UnitTemplate[] | null;
   loadRoster: () => Promise<void>;
   saveTemplates: (templates: UnitTemplate[]) => void;
+  replaceUnreadableRoster: (templates: UnitTemplate[]) => void;
 }
 
 export function createRosterStore(persistence: Persistence): StoreApi<RosterState> {
@@ -28,8 +29,13 @@ export function createRosterStore(persistence: Persistence): StoreApi<RosterStat
     },
 
     saveTemplates: (savedTemplates) => {
-      set({ savedTemplates, status: 'ready' });
+      set({ savedTemplates });
       persistence.saveRoster(savedTemplates);
+    },
+
+    replaceUnreadableRoster: (savedTemplates) => {
+      set({ savedTemplates, status: 'ready' });
+      persistence.replaceRoster(savedTemplates);
     },
   }));
 }

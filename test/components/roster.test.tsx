@@ -73,6 +73,18 @@ it('offers no edit that would overwrite an unreadable roster', async () => {
   expect(queryButton('New unit')).toBeNull();
 });
 
+it('stores the new roster that the user confirms in place of an unreadable one', async () => {
+  const services = createFakeServices(createFakeStorage({ roster: '{"version":1,"temp' }));
+  await renderApp({ services, path: '/roster' });
+
+  await pressButton('Start a new roster');
+  await pressButton('Replace');
+  await waitForAutosave();
+  await relaunchApp(services, '/roster');
+
+  expect(getButton('Lancer')).toBeOnTheScreen();
+});
+
 describe('a placed unit', () => {
   const DOCUMENT = buildDocument({ units: [buildUnit({ templateId: 'starter-lancer' })] });
 

@@ -10,7 +10,7 @@ import { useRosterStore } from '@/store/useRosterStore';
 /** An unreadable roster is replaced only when the user confirms it. */
 export function RosterError(): ReactNode {
   const { t } = useTranslation();
-  const { loadRoster, saveTemplates } = useRosterStore((state) => state);
+  const { loadRoster, replaceUnreadableRoster } = useRosterStore((state) => state);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   return (
@@ -21,7 +21,7 @@ export function RosterError(): ReactNode {
           title={t('roster.reset')}
           message={t('roster.resetMessage')}
           confirmLabel={t('roster.confirmReset')}
-          onConfirm={() => saveTemplates(createStarterRoster((term) => t(`starterTerms.${term}`)))}
+          onConfirm={() => replaceUnreadableRoster(createStarterRoster((term) => t(`starterTerms.${term}`)))}
           onCancel={() => setIsConfirmingReset(false)}
         />
       )}
