@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/Common/Button';
 import { layout } from '@/components/Common/layoutStyles';
 import { TurnPickerSheet } from '@/components/Playback/TurnPickerSheet';
+import type { TurnRange } from '@/domain/boardCode/exportDocument';
 
-const RANGE_ENDS = ['firstTurn', 'lastTurn'] as const;
+type RangeEnd = keyof TurnRange;
 
-type RangeEnd = (typeof RANGE_ENDS)[number];
-type TurnRange = Record<RangeEnd, number>;
+const RANGE_ENDS: RangeEnd[] = ['firstTurn', 'lastTurn'];
 
 interface Props {
   /** The turns that have snapshots. */
@@ -22,7 +22,7 @@ export function TurnRangeFields({ turns, range, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [editedEnd, setEditedEnd] = useState<RangeEnd | null>(null);
 
-  /** The other end gives way, so the range is never reversed. */
+  /** Moves the other end too where needed, so that `firstTurn` never exceeds `lastTurn`. */
   function pickTurn(turn: number): void {
     onChange(
       editedEnd === 'firstTurn'

@@ -3,12 +3,12 @@ import { MAX_CODE_BYTES } from './codeFormat';
 import { compactDocument } from './compactDocument';
 import { encodeBoardCode } from './encodeBoardCode';
 import { shortenIds } from './shortenIds';
-import type { BoardDocument, Unit } from '../board/types';
+import type { BoardDocument, Snapshot } from '../board/types';
 import { truncateHistory } from '../timeline/truncateHistory';
 import { getUnitStatesAt } from '../timeline/unitStates';
 
 /** Both turns are included. */
-interface TurnRange {
+export interface TurnRange {
   firstTurn: number;
   lastTurn: number;
 }
@@ -22,30 +22,27 @@ const RESERVED_BYTES = 8 * 1024;
 /** Base64 writes 4 characters for 3 bytes. */
 const MAX_RANGE_JSON_BYTES = (MAX_CODE_BYTES * 3) / 4 - RESERVED_BYTES;
 
-function clearWaypoints(units: Unit[]): Unit[] {
-  return units.map((unit) => ({ ...unit, waypoints: undefined }));
+/** Returns the snapshot at `snapshotIndex` listing every unit present, so that it can be a document's first. */
+function expandSnapshot(snapshots: Snapshot[], snapshotIndex: number): Snapshot {
+  return { ...snapshots[snapshotIndex], units: [...getUnitStatesAt(snapshots, snapshotIndex).values()] };
 }
 
-/** Waypoints are dropped because the start of their path is in the history. */
+/** The last snapshot stays: open moves start from it, and without one the position would count as a deployment. */
 function extractCurrentPosition(document: BoardDocument): BoardDocument {
+  const { snapshots } = document;
   return {
     ...document,
     board: { ...document.board, kind: 'board' },
-    units: clearWaypoints(document.units),
-    snapshots: [],
+    snapshots:
+      snapshots.length === 0 ? [] : [{ ...expandSnapshot(snapshots, snapshots.length - 1), note: '' }],
     meta: null,
   };
 }
 
 function extractSnapshots(document: BoardDocument, firstIndex: number, lastIndex: number): BoardDocument {
   const truncated = truncateHistory(document, lastIndex);
-  const [firstSnapshot, ...laterSnapshots] = truncated.snapshots.slice(firstIndex);
-  const firstStates = [...getUnitStatesAt(document.snapshots, firstIndex).values()];
-  return {
-    ...truncated,
-    units: clearWaypoints(truncated.units),
-    snapshots: [{ ...firstSnapshot, units: firstStates }, ...laterSnapshots],
-  };
+  const laterSnapshots = truncated.snapshots.slice(firstIndex + 1);
+  return { ...truncated, snapshots: [expandSnapshot(document.snapshots, firstIndex), ...laterSnapshots] };
 }
 
 /** A range without a snapshot yields the one before it, else the first one, else the current position. */

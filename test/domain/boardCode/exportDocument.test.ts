@@ -79,12 +79,17 @@ describe('an export of one position', () => {
     });
   });
 
-  it('holds the unrecorded moves and no history for the current position', () => {
+  it('holds the unrecorded moves for the current position', () => {
     expect(importScope({ kind: 'position', snapshotIndex: null })).toMatchObject({
       board: { kind: 'board', currentTurn: 4 },
       units: [{ x: 14 }, { x: 30 }, { x: 34 }],
-      snapshots: [],
     });
+  });
+
+  it('holds only the last snapshot, with every unit and no note, for the current position', () => {
+    const { snapshots } = importScope({ kind: 'position', snapshotIndex: null });
+
+    expect(snapshots).toMatchObject([{ turn: 3, note: '', units: [{}, {}, {}] }]);
   });
 });
 
