@@ -1,5 +1,3 @@
-const ES_MODULE_PACKAGES = ['d3-', 'internmap'];
-
 /** Returns a Jest project on the jest-expo preset of `platform`, compiled as the app is. */
 function createProject(displayName, platform, testMatch, setupFilesAfterEnv) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -14,9 +12,6 @@ function createProject(displayName, platform, testMatch, setupFilesAfterEnv) {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     transform: { '^(?!.*node_modules).+\\.tsx?$': ['babel-jest', { ...babelOptions, caller }] },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-    ),
   };
 }
 

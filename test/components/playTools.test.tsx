@@ -229,3 +229,11 @@ it('keeps the screen awake only while the board is open', async () => {
 
   expect(services.wakeLock.activeLockCount).toBe(0);
 });
+
+it('releases the wake lock while another screen covers the board', async () => {
+  const { services } = await renderPlayMode(DUEL_BOARD);
+
+  await chooseMenuItem('Export');
+
+  expect(services.wakeLock.activeLockCount).toBe(0);
+});

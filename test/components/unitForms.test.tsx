@@ -64,6 +64,16 @@ describe('the unit panel', () => {
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
   });
 
+  it('clears the error of the maximum when the minimum is corrected', async () => {
+    await openLancerPanel();
+    await fillField('Minimum', '13');
+    await pressButton('Save');
+
+    await fillField('Minimum', '2');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('moves the unit to the other side', async () => {
     await openLancerPanel();
 

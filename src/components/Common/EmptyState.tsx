@@ -17,7 +17,7 @@ interface Props {
   color?: string;
   title: string;
   message: string;
-  /** The buttons that lead on. */
+  /** Buttons for the next action. */
   children?: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/designTokens';
 
@@ -7,14 +7,13 @@ import { AppText } from './AppText';
 
 interface Props {
   label: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Puts a field label above a control that has none of its own. */
-export function FieldGroup({ label, style, children }: Props): ReactNode {
+export function FieldGroup({ label, children }: Props): ReactNode {
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       <AppText variant="overline">{label}</AppText>
       {children}
     </View>

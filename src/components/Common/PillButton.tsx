@@ -20,8 +20,8 @@ interface Props {
 
 export function PillButton({ label, icon, isSelected, isStretched = false, onPress }: Props): ReactNode {
   const isOption = isSelected !== undefined;
-  const restingColor = isOption ? COLORS.textMuted : COLORS.text;
-  const color = isSelected ? COLORS.background : restingColor;
+  const defaultColor = isOption ? COLORS.textMuted : COLORS.text;
+  const color = isSelected ? COLORS.background : defaultColor;
 
   return (
     <Touchable

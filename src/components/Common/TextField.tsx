@@ -31,24 +31,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** The 44 pt size for the dock, whose narrow fields show `suffix` in the label. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
-  onFocus?: () => void;
   onBlur?: () => void;
 }
 
 /** It takes no `maxLength`, which breaks Japanese IME composition on iOS. Validate the text instead. */
 export function TextField(props: TextFieldProps): ReactNode {
-  const {
-    label,
-    isLabelHidden,
-    suffix,
-    error,
-    isMonospaced,
-    isCompact,
-    style,
-    onFocus,
-    onBlur,
-    ...inputProps
-  } = props;
+  const { label, isLabelHidden, suffix, error, isMonospaced, isCompact, style, onBlur, ...inputProps } =
+    props;
   const { t } = useTranslation();
   const reportFocus = use(FieldFocusContext);
   const containerRef = useRef<View>(null);
@@ -57,7 +46,6 @@ export function TextField(props: TextFieldProps): ReactNode {
   function handleFocus(): void {
     setIsFocused(true);
     reportFocus(containerRef.current, true);
-    onFocus?.();
   }
 
   function handleBlur(): void {
@@ -102,7 +90,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           onBlur={handleBlur}
         />
         {suffix !== undefined && !isCompact && (
-          <AppText variant="mono" style={[styles.suffix, inputProps.multiline && styles.multilineSuffix]}>
+          <AppText variant="mono" style={styles.suffix}>
             {suffix}
           </AppText>
         )}
@@ -143,5 +131,4 @@ const styles = StyleSheet.create({
   compactInput: { minHeight: SIZES.touchTarget, paddingLeft: 6, fontSize: 13 },
   multiline: { height: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   suffix: { fontSize: 11, marginLeft: 2 },
-  multilineSuffix: { alignSelf: 'flex-end', marginBottom: SPACING.sm },
 });

@@ -51,7 +51,7 @@ export function MeasurementFields({ fields, applyEdit }: Props): ReactNode {
     setDraftsByLabel((drafts) => ({ ...drafts, [field.label]: draft }));
   }
 
-  /** Invalid text gives way once a drag or an undo changes the value. */
+  /** An invalid draft is ignored once a drag or an undo changes `field.value`. */
   function getDraft(field: MeasurementField): Draft | undefined {
     const draft = draftsByLabel[field.label];
     return draft?.error && draft.initialValue !== field.value ? undefined : draft;

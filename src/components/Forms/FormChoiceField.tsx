@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { ChoiceField, type ChoiceFieldProps } from '@/components/Common/ChoiceField';
+import { ChoiceField } from '@/components/Common/ChoiceField';
+import type { ChoiceProps } from '@/components/Common/SegmentedControl';
 
 import type { FieldBinding } from './useTypedField';
 
 type Props<Values extends FieldValues> = FieldBinding<Values> &
-  Omit<ChoiceFieldProps<string>, 'value' | 'onChange'>;
+  Omit<ChoiceProps<string>, 'value' | 'onChange'>;
 
 export function FormChoiceField<Values extends FieldValues>({
   control,

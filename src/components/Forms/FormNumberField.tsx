@@ -13,11 +13,12 @@ interface Props<Values extends FieldValues> extends FieldBinding<Values>, TextFi
 export function FormNumberField<Values extends FieldValues>({
   control,
   name,
+  dependentName,
   quantity = 'length',
   ...fieldProps
 }: Props<Values>): ReactNode {
   const format = useQuantityFormat(quantity);
-  const boundProps = useTypedField({ control, name }, format);
+  const boundProps = useTypedField({ control, name, dependentName }, format);
 
   return (
     <TextField

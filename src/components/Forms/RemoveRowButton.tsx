@@ -6,7 +6,6 @@ import { COLORS } from '@/constants/designTokens';
 
 interface Props {
   label: string;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 

@@ -6,6 +6,8 @@ import type { TextFieldProps } from '@/components/Common/TextField';
 export interface FieldBinding<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
+  /** Another field whose error depends on this value. */
+  dependentName?: FieldPath<Values>;
 }
 
 interface TextCodec<Value> {
@@ -20,10 +22,10 @@ type BoundProps = Pick<TextFieldProps, 'ref' | 'error' | 'onChangeText' | 'onBlu
  * typed, so a field that is never edited keeps its exact stored value.
  */
 export function useTypedField<Values extends FieldValues, Value>(
-  binding: FieldBinding<Values>,
+  { control, name, dependentName }: FieldBinding<Values>,
   { formatValue, parseText }: TextCodec<Value>,
 ): BoundProps {
-  const { field, fieldState } = useController(binding);
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   const { ref, value, onChange, onBlur } = field;
   const [draft, setDraft] = useState<{ text: string; value: Value } | null>(null);
 

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { getMatchingBands, measureEdgeDistance } from '@/domain/rules/range';
 import type { SightLine } from '@/domain/view/scene';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
-import { formatBlockerNames, formatDistanceWithUnit, formatRangeBand, joinParts } from '@/i18n/formatText';
+import { formatBlockerNames, formatDistanceWithUnit, joinParts } from '@/i18n/formatText';
 
 import { DistanceReadout } from './DistanceReadout';
 
@@ -20,6 +21,16 @@ const STATUS_ICONS: Record<SightStatus, IconName> = {
   partial: 'eye-minus-outline',
   blocked: 'eye-off-outline',
 };
+
+function describeRange(source: Unit, target: Unit, t: TFunction): string {
+  if (source.destroyed || target.destroyed) return t('play.destroyed');
+  const bands = getMatchingBands(source, target);
+  if (bands.length === 0) return t('sight.outOfRange');
+  const labels = bands.map((band) => band.label).filter(Boolean);
+  return labels.length > 0
+    ? t('sight.inBands', { bands: labels.join(t('common.listSeparator')) })
+    : t('sight.inRange');
+}
 
 interface Props {
   source: Unit;
@@ -34,13 +45,9 @@ export function SightVerdict({ source, line, terrain }: Props): ReactNode {
   const verdict = t(`sight.verdicts.${status}`, { names: formatBlockerNames(blockerIds, terrain, t) });
   const bandLimitsIn = source.ranges.flatMap((band) => [band.minIn, band.maxIn]);
   const range = formatDistanceWithUnit(measureEdgeDistance(source, target), displayUnit, bandLimitsIn);
-  const bandNames = getMatchingBands(source, target).map(
-    (band) => band.label || formatRangeBand(band, displayUnit),
-  );
+
   const description = joinParts(
-    bandNames.length > 0
-      ? t('sight.inBands', { bands: bandNames.join(t('common.listSeparator')) })
-      : t('sight.outOfRange'),
+    describeRange(source, target, t),
     blockedSegmentCount > 0 && t('sight.lineCount', { blockedCount: blockedSegmentCount }),
   );
   useAnnouncement(

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Common/Screen';
 import { ScreenFooter } from '@/components/Common/ScreenFooter';
 import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { NotFoundScreen } from '@/components/Shell/NotFoundScreen';
+import { setMatchMeta } from '@/domain/board/boardEdits';
 import { summarizeTurns } from '@/domain/timeline/turnSummaries';
 import { navigateBack, openExport, openPlayback } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
@@ -64,7 +65,7 @@ export function MatchDetailScreen({ editor }: Props): ReactNode {
           title={t('matches.edit')}
           subtitle={board.name}
           meta={meta}
-          onSave={(newMeta) => editor.applyEdit((current) => ({ ...current, meta: newMeta }))}
+          onSave={(newMeta) => editor.applyEdit((current) => setMatchMeta(current, newMeta))}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -21,7 +21,7 @@ interface Props {
   onActivate: () => void;
 }
 
-/** Rides on the wheel and counter-rotates, so the text stays upright. */
+/** Rotates by the inverse of `wheelRotationDeg`, so the text stays upright on the turning wheel. */
 export function DialStepLabel({
   step,
   bearingDeg,

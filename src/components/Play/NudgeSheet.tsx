@@ -25,7 +25,7 @@ const DIRECTIONS = [
   { name: 'down', bearingDeg: 180 },
   { name: 'right', bearingDeg: 90 },
 ] as const;
-const TURNS = [
+const ROTATIONS = [
   { name: 'left', angleDeg: -45 },
   { name: 'right', angleDeg: 45 },
 ] as const;
@@ -69,7 +69,7 @@ export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
             }
           />
         ))}
-        {TURNS.map(({ name, angleDeg }) => (
+        {ROTATIONS.map(({ name, angleDeg }) => (
           <IconButton
             key={name}
             label={t(`nudge.turn.${name}`)}

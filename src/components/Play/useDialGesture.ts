@@ -17,8 +17,8 @@ interface DialGesture {
   selectIndex: (index: number) => void;
 }
 
-/** Returns the shortest signed turn from `fromDeg` to `toDeg`. */
-function measureTurn(fromDeg: number, toDeg: number): number {
+/** Returns the shortest signed rotation from `fromDeg` to `toDeg`. */
+function getAngleDelta(fromDeg: number, toDeg: number): number {
   'worklet';
   return ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 }
@@ -46,7 +46,7 @@ export function useDialGesture(
   }
 
   function selectIndex(index: number): void {
-    const targetDeg = rotationDeg.get() + measureTurn(rotationDeg.get(), (-360 * index) / stepCount);
+    const targetDeg = rotationDeg.get() + getAngleDelta(rotationDeg.get(), (-360 * index) / stepCount);
     rotationDeg.set(withTiming(targetDeg, { duration: MOTION_MS.normal }));
     passDetent(index);
     onChange(index);
@@ -62,7 +62,7 @@ export function useDialGesture(
       'worklet';
       const previousIndex = getStepIndexAt(-rotationDeg.get(), stepCount);
       const bearingDeg = measureBearing(DIAL_CENTER, { x, y });
-      rotationDeg.set(rotationDeg.get() + measureTurn(fingerBearingDeg.get(), bearingDeg));
+      rotationDeg.set(rotationDeg.get() + getAngleDelta(fingerBearingDeg.get(), bearingDeg));
       fingerBearingDeg.set(bearingDeg);
       const index = getStepIndexAt(-rotationDeg.get(), stepCount);
       if (index !== previousIndex) scheduleOnRN(passDetent, index);

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,11 +19,11 @@ import { TurnRangeFields } from './TurnRangeFields';
 const SCOPE_KINDS: ExportScope['kind'][] = ['game', 'turns', 'position'];
 
 /** Rounds up, so that a code over the limit never reads as exactly the limit. */
-function formatByteCount(byteCount: number): string {
+function formatByteCount(byteCount: number, t: TFunction): string {
   const kilobytes = byteCount / 1024;
   return kilobytes < 1000
-    ? `${Math.ceil(kilobytes)} KB`
-    : `${(Math.ceil(kilobytes / 102.4) / 10).toFixed(1)} MB`;
+    ? t('export.kilobytes', { size: Math.ceil(kilobytes) })
+    : t('export.megabytes', { size: (Math.ceil(kilobytes / 102.4) / 10).toFixed(1) });
 }
 
 function SizeLimitNotice({
@@ -83,7 +84,7 @@ export function TextExportCard({ document, snapshotIndex }: Props): ReactNode {
         <AppText variant="caption" style={layout.fill}>
           {t(`export.scopeHints.${scope.kind}`)}
         </AppText>
-        <AppText variant="figure">{formatByteCount(code.length)}</AppText>
+        <AppText variant="figure">{formatByteCount(code.length, t)}</AppText>
       </View>
       {code.length > MAX_CODE_BYTES ? (
         <SizeLimitNotice document={document} onChoose={setScope} />

@@ -38,7 +38,7 @@ export function AddUnitSheet({ position, initialSide = 'A', onAdd, onCopySide, o
   const [isCreatingTemplate, setIsCreatingTemplate] = useState(false);
   const isFull = !canAddUnits(position, 1);
 
-  function addTemplate(template: UnitTemplate): void {
+  function addUnit(template: UnitTemplate): void {
     haptics.playFeedback('medium');
     onAdd(template, side);
   }
@@ -58,7 +58,7 @@ export function AddUnitSheet({ position, initialSide = 'A', onAdd, onCopySide, o
         label={t('units.addNamed', { name: template.name })}
         trailing={trailing}
         isDisabled={isFull}
-        onPress={() => addTemplate(template)}
+        onPress={() => addUnit(template)}
       />
     );
   }

@@ -56,11 +56,12 @@ function DialStepFields({ control }: { control: Control<PilotDraft> }): ReactNod
             quantity="integer"
             style={layout.fill}
           />
-          <RemoveRowButton
-            label={t('pilot.removeStep', { number: index + 1 })}
-            isDisabled={fields.length <= LIMITS.dialStepCount.min}
-            onPress={() => remove(index)}
-          />
+          {fields.length > LIMITS.dialStepCount.min && (
+            <RemoveRowButton
+              label={t('pilot.removeStep', { number: index + 1 })}
+              onPress={() => remove(index)}
+            />
+          )}
         </View>
       ))}
     </FormList>

@@ -47,6 +47,7 @@ export function RangeBandFields({ control }: Props): ReactNode {
             <FormNumberField
               control={control}
               name={`ranges.${index}.minIn`}
+              dependentName={`ranges.${index}.maxIn`}
               label={t('units.minRange')}
               style={layout.fill}
             />

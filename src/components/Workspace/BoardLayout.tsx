@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -47,7 +48,8 @@ export function BoardLayout(props: Props): ReactNode {
     ? { marginRight: SIDE_PANEL_WIDTH, marginBottom: bottomPadding }
     : { marginBottom: TOOLBAR_HEIGHT + dockHeight + bottomPadding };
 
-  useEffect(() => wakeLock.acquireLock(), [wakeLock]);
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? wakeLock.acquireLock() : undefined), [wakeLock, isFocused]);
 
   function measureCanvas(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;

@@ -4,7 +4,7 @@ import { createNumberSchema } from './constraints';
 import { labelSchema, nameSchema } from './entitySchemas';
 import { LIMITS } from './limits';
 import { getShapes } from './shapes';
-import type { BoardDocument, BoardSize, EditContext, Unit, UnitState } from './types';
+import type { BoardDocument, BoardSize, EditContext, MatchMeta, Unit, UnitState } from './types';
 import { getOutline, getOutlineBounds } from '../geometry/outline';
 import { clamp, roundStored, type Point } from '../geometry/point';
 
@@ -91,6 +91,11 @@ export function updateBoardSettings(document: BoardDocument, settings: BoardSett
 
 export function renameBoard(document: BoardDocument, name: string): BoardDocument {
   return { ...document, board: { ...document.board, name } };
+}
+
+/** Returns a plain board unchanged, since only a match log has `meta`. */
+export function setMatchMeta(document: BoardDocument, meta: MatchMeta): BoardDocument {
+  return document.meta ? { ...document, meta } : document;
 }
 
 export function setUpdatedAt(document: BoardDocument, updatedAt: string): BoardDocument {

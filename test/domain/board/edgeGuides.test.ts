@@ -25,6 +25,14 @@ describe('getEdgeGuides', () => {
 });
 
 describe('getLayoutGuides', () => {
+  it('measures the depth of an edge zone at both of its inner corners', () => {
+    const document = buildDocument({
+      markers: [buildMarker({ type: 'deployA', geometry: buildRect(0, 31, 36, 36) })],
+    });
+
+    expect(getLayoutGuides(document).map(({ distanceIn }) => distanceIn)).toEqual([5, 5]);
+  });
+
   it('measures every piece and marker', () => {
     const document = buildDocument({ terrain: [buildTerrainPiece()], markers: [buildMarker()] });
 

@@ -1,4 +1,9 @@
-import { getEnemiesInRange, isInRangeBand, measureEdgeDistance } from '@/domain/rules/range';
+import {
+  getEnemiesInRange,
+  getMatchingBands,
+  isInRangeBand,
+  measureEdgeDistance,
+} from '@/domain/rules/range';
 import { buildEnemy, buildUnit } from '@test/builders';
 
 describe('measureEdgeDistance', () => {
@@ -38,5 +43,11 @@ describe('getEnemiesInRange', () => {
     ['a destroyed source', buildUnit({ destroyed: true }), buildEnemy({ x: 10 })],
   ])('ignores %s', (_, source, target) => {
     expect(getEnemiesInRange(source, [source, target])).toEqual([]);
+  });
+});
+
+describe('getMatchingBands', () => {
+  it('matches no band for a destroyed target', () => {
+    expect(getMatchingBands(buildUnit(), buildEnemy({ x: 12, destroyed: true }))).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { getComparedPosition } from '@/domain/timeline/comparedPosition';
+import { getComparedPosition, getComparisonTurnStep } from '@/domain/timeline/comparedPosition';
 import { endStep, endTurn } from '@/domain/timeline/recordStep';
 
 import { applyPlayEdits, buildSkirmish, moveLancer } from '../editSequences';
@@ -32,5 +32,22 @@ describe('getComparedPosition', () => {
       position: plan,
       turnStep: { turn: 1, step: 0 },
     });
+  });
+});
+
+describe('getComparisonTurnStep', () => {
+  it('is the open step once a unit has moved', () => {
+    const document = applyPlayEdits(buildSkirmish(), endTurn, moveLancer(7, 18));
+
+    expect(getComparisonTurnStep(document)).toEqual({ turn: 2, step: 1 });
+  });
+
+  it('matches the start of a turn with the end of a longer previous turn', () => {
+    const document = applyPlayEdits(buildSkirmish(), endTurn);
+    const longerGame = applyPlayEdits(buildSkirmish(), endStep, endStep, endTurn, endStep);
+
+    const { turnStep } = getComparedPosition(longerGame, getComparisonTurnStep(document));
+
+    expect(turnStep).toMatchObject({ turn: 1, step: 3 });
   });
 });
