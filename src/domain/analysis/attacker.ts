@@ -1,8 +1,9 @@
 import { mapJobs, type AnalysisJob } from './job';
 import { buildMoveArea, canEndMoveAt, getDirectMoveEnd, type MoveArea } from './moveArea';
 import { sampleMoveEnds } from './moveSamples';
-import { buildSightSource, canSeeTarget, type SightSource } from './sightSource';
-import type { Base, BoardSize, RangeBand, Unit } from '../board/types';
+import { buildSightSource, canAttackTarget, getMaxRange, isInRange, type SightSource } from './sightSource';
+import { clusterSources, type SourceCluster } from './sourceClusters';
+import type { Base, BoardSize, Unit } from '../board/types';
 import { getCircleBounds } from '../geometry/bounds';
 import { measureDepthInOutline } from '../geometry/outline';
 import { TOLERANCE_IN } from '../geometry/point';
@@ -24,8 +25,10 @@ interface AttackerOptions {
 /** The positions that a unit can attack from after its move. */
 interface Movement {
   area: MoveArea;
-  /** The sampled ends of the move. The last one that threatened a target comes first. */
-  sources: SightSource[];
+  /** The sampled ends of the move. */
+  clusters: SourceCluster[];
+  /** The last end that threatened a target. It is tested first, since the next target is usually nearby. */
+  lastSource: SightSource | null;
   /** The move plus the longest range. */
   reachIn: number;
   blockerIndex: BlockerIndex;
@@ -40,22 +43,18 @@ export interface Attacker {
   movement: Movement | null;
 }
 
-function getMaxRange(unit: Unit): number {
-  return Math.max(0, ...unit.ranges.map((band) => band.maxIn));
-}
-
 function* buildMovement(unit: Unit, options: AttackerOptions): AnalysisJob<Movement> {
   const { board, blockerIndex, targetRadiusIn } = options;
-  const maxRangeIn = getMaxRange(unit);
   const area = buildMoveArea(unit, board, blockerIndex);
   const moveEnds = yield* sampleMoveEnds(area);
   const sources = yield* mapJobs(moveEnds, (base) =>
-    buildSightSource(base, blockerIndex, targetRadiusIn, maxRangeIn),
+    buildSightSource(base, blockerIndex, targetRadiusIn, unit.ranges),
   );
   return {
     area,
-    sources,
-    reachIn: unit.moveIn + maxRangeIn + TOLERANCE_IN,
+    clusters: yield* clusterSources(sources),
+    lastSource: null,
+    reachIn: unit.moveIn + getMaxRange(unit.ranges) + TOLERANCE_IN,
     blockerIndex,
     directMoveCache: [],
   };
@@ -65,14 +64,9 @@ export function* buildAttacker(unit: Unit, options: AttackerOptions): AnalysisJo
   const { blockerIndex, targetRadiusIn, canMove } = options;
   // Bases of one object shape keep the property reads of the sight test monomorphic.
   const base = { x: unit.x, y: unit.y, baseRadiusIn: unit.baseRadiusIn };
-  const currentSource = yield* buildSightSource(base, blockerIndex, targetRadiusIn, getMaxRange(unit));
+  const currentSource = yield* buildSightSource(base, blockerIndex, targetRadiusIn, unit.ranges);
   const hasMovement = canMove && unit.moveIn > 0 && unit.ranges.length > 0;
   return { unit, currentSource, movement: hasMovement ? yield* buildMovement(unit, options) : null };
-}
-
-function isInRangeFrom(base: Base, target: Base, ranges: RangeBand[]): boolean {
-  const distanceIn = measureEdgeDistance(base, target);
-  return ranges.some((band) => isInRangeBand(distanceIn, band));
 }
 
 /** A base wholly inside a blocker is in sight only of a base that touches it, and no move ends there. */
@@ -100,39 +94,46 @@ function threatensAfterDirectMove({ area, blockerIndex, directMoveCache }: Movem
   });
 }
 
-function threatensFromSamples({ area, sources }: Movement, target: Base, startIndex: number): boolean {
-  const endIndex = Math.min(startIndex + SAMPLES_PER_STEP, sources.length);
-  for (let index = startIndex; index < endIndex; index += 1) {
-    const source = sources[index];
-    if (canSeeTarget(source, target) && isInRangeFrom(source.base, target, area.unit.ranges)) {
-      sources[index] = sources[0];
-      sources[0] = source;
-      return true;
+function* threatensFromSamples(movement: Movement, target: Base): AnalysisJob<boolean> {
+  const { clusters } = movement;
+  let testCount = 0;
+  for (let clusterIndex = 0; clusterIndex < clusters.length; clusterIndex += 1) {
+    if (!isInRange(clusters[clusterIndex], target)) continue;
+    const { sources } = clusters[clusterIndex];
+    for (let index = 0; index < sources.length; index += 1) {
+      if (canAttackTarget(sources[index], target)) {
+        movement.lastSource = sources[index];
+        return true;
+      }
+      testCount += 1;
+      if (testCount % SAMPLES_PER_STEP === 0) yield 0;
     }
   }
   return false;
 }
 
 /** Returns whether `target` is in a range band of `attacker` where it stands, with clear or partial sight. */
-export function threatensNow({ unit, currentSource }: Attacker, target: Base): boolean {
-  return canSeeTarget(currentSource, target) && isInRangeFrom(currentSource.base, target, unit.ranges);
+export function threatensNow({ currentSource }: Attacker, target: Base): boolean {
+  return canAttackTarget(currentSource, target);
 }
 
 /** Returns whether some end of the move has `target` in a range band, with clear or partial sight. */
 export function* threatensByMoving(movement: Movement, target: Base): AnalysisJob<boolean> {
   if (measureEdgeDistance(movement.area.unit, target) > movement.reachIn) return false;
+  if (movement.lastSource && canAttackTarget(movement.lastSource, target)) return true;
+  yield 0;
   if (isEnclosed(target, movement.blockerIndex)) return false;
-  for (let index = 0; index < movement.sources.length; index += SAMPLES_PER_STEP) {
-    yield 0;
-    if (threatensFromSamples(movement, target, index)) return true;
-  }
-  return threatensAfterDirectMove(movement, target);
+  return (yield* threatensFromSamples(movement, target)) || threatensAfterDirectMove(movement, target);
 }
 
-/** Returns the `attackers` that threaten `target`, where they stand or after any move that they have. */
-export function* filterAttackers(attackers: Attacker[], target: Base): AnalysisJob<Attacker[]> {
+/** Returns up to `maxCount` of the `attackers` that threaten `target`, where they stand or after a move. */
+export function* filterAttackers(
+  attackers: Attacker[],
+  target: Base,
+  maxCount = Infinity,
+): AnalysisJob<Attacker[]> {
   const threats: Attacker[] = [];
-  for (let index = 0; index < attackers.length; index += 1) {
+  for (let index = 0; index < attackers.length && threats.length < maxCount; index += 1) {
     const attacker = attackers[index];
     if (
       threatensNow(attacker, target) ||

@@ -37,7 +37,7 @@ function* probeField(field: ThreatField): AnalysisJob<ProbedField> {
   let startCount = 0;
   for (let index = 0; index < probeNodes.length; index += 1) {
     const startNode = probeNodes[index];
-    const threats = yield* evaluateNode(field, startNode + PROBE_STRIDE);
+    const threats = yield* evaluateNode(field, startNode + PROBE_STRIDE, MAX_THREAT_COUNT);
     const endCount = Math.min(threats.length, MAX_THREAT_COUNT);
     if (startCount !== endCount) spans.push({ startNode, startCount, endCount });
     startCount = endCount;

@@ -1,9 +1,10 @@
 import type { AnalysisJob } from './job';
 import { getSilhouette } from './silhouette';
-import type { Base } from '../board/types';
+import type { Base, RangeBand } from '../board/types';
 import { TOLERANCE_IN } from '../geometry/point';
 import { measureDistanceToBounds, type Blocker, type BlockerIndex } from '../rules/blockerIndex';
 import { hasLineOfSight, type OccluderCache } from '../rules/lineOfSight';
+import { isInRangeBand, measureEdgeDistance } from '../rules/range';
 
 /** A power of two, so that `index & SECTOR_MASK` wraps any sector index, a negative one too. */
 const SECTOR_COUNT = 128;
@@ -13,6 +14,8 @@ const SECTORS_PER_RAD = SECTOR_COUNT / (2 * Math.PI);
 /** A base with the blockers around it indexed by direction, for targets up to one base radius. */
 export interface SightSource {
   base: Base;
+  ranges: RangeBand[];
+  hasMinRange: boolean;
   /** The squared distance between centres beyond which a target is out of range. */
   squaredReach: number;
   /** Per sector, the blockers that a segment can touch, nearest first. Undefined when there is none. */
@@ -22,15 +25,19 @@ export interface SightSource {
   occluderCache: OccluderCache;
 }
 
-/** Indexes the blockers between `base` and any target of `targetRadiusIn` within `maxRangeIn` of its edge. */
+export function getMaxRange(ranges: RangeBand[]): number {
+  return Math.max(0, ...ranges.map((band) => band.maxIn));
+}
+
+/** Indexes the blockers between `base` and any target of `targetRadiusIn` within `ranges`. */
 export function* buildSightSource(
   base: Base,
   blockerIndex: BlockerIndex,
   targetRadiusIn: number,
-  maxRangeIn: number,
+  ranges: RangeBand[],
 ): AnalysisJob<SightSource> {
   const halfWidthIn = Math.max(base.baseRadiusIn, targetRadiusIn) + 2 * TOLERANCE_IN;
-  const reachIn = base.baseRadiusIn + maxRangeIn + targetRadiusIn + 2 * TOLERANCE_IN;
+  const reachIn = base.baseRadiusIn + getMaxRange(ranges) + targetRadiusIn + 2 * TOLERANCE_IN;
   const candidates = blockerIndex
     .map((blocker) => ({ blocker, distanceIn: measureDistanceToBounds(base, blocker.bounds) }))
     .filter(({ distanceIn }) => distanceIn <= reachIn + halfWidthIn)
@@ -53,20 +60,39 @@ export function* buildSightSource(
     }
     yield 0;
   }
-  return { base, squaredReach: reachIn * reachIn, blockers, squaredSightLimits, occluderCache: [] };
+  return {
+    base,
+    ranges,
+    hasMinRange: ranges.some((band) => band.minIn > 0),
+    squaredReach: reachIn * reachIn,
+    blockers,
+    squaredSightLimits,
+    occluderCache: [],
+  };
 }
 
-/** Returns whether `target` is within the range that `source` indexes, with clear or partial sight. */
-export function canSeeTarget(source: SightSource, target: Base): boolean {
+export function isInRange({ base, ranges }: Pick<SightSource, 'base' | 'ranges'>, target: Base): boolean {
+  const distanceIn = measureEdgeDistance(base, target);
+  for (let index = 0; index < ranges.length; index += 1) {
+    if (isInRangeBand(distanceIn, ranges[index])) return true;
+  }
+  return false;
+}
+
+/** Returns whether `target` is in a range band of `source`, with clear or partial sight. */
+export function canAttackTarget(source: SightSource, target: Base): boolean {
   const { base } = source;
   const deltaX = target.x - base.x;
   const deltaY = target.y - base.y;
   const squaredDistance = deltaX * deltaX + deltaY * deltaY;
   if (squaredDistance > source.squaredReach) return false;
+  // Without a minimum range, `squaredReach` has decided nearly every case, so the exact check can come last.
+  if (source.hasMinRange && !isInRange(source, target)) return false;
 
   const sector = Math.floor(Math.atan2(deltaY, deltaX) * SECTORS_PER_RAD) & SECTOR_MASK;
-  const blockers = source.blockers[sector];
-  if (!blockers) return true;
   if (squaredDistance > source.squaredSightLimits[sector]) return false;
-  return hasLineOfSight(base, target, blockers, source.occluderCache);
+  const blockers = source.blockers[sector];
+  return (
+    (!blockers || hasLineOfSight(base, target, blockers, source.occluderCache)) && isInRange(source, target)
+  );
 }

@@ -23,16 +23,26 @@ export function createThreatField(
   return { grid, attackers, baseRadiusIn, threatsByNode };
 }
 
-/** Returns the attackers that threaten `node`. None threatens a node off the board. */
-export function* evaluateNode(field: ThreatField, node: number): AnalysisJob<Attacker[]> {
+/** Returns the attackers that threaten `node`, and may stop at `maxCount`. A node off the board has none. */
+export function* evaluateNode(
+  field: ThreatField,
+  node: number,
+  maxCount = Infinity,
+): AnalysisJob<Attacker[]> {
   const { grid, attackers, baseRadiusIn, threatsByNode } = field;
   const cachedThreats = threatsByNode[node];
   if (cachedThreats) return cachedThreats;
 
   const { x, y } = getNodePoint(grid, node);
   const target = { x, y, baseRadiusIn };
-  const threats = isOnBoard(grid, target) ? yield* filterAttackers(attackers, target) : [];
-  threatsByNode[node] = threats;
+  const threats = isOnBoard(grid, target) ? yield* filterAttackers(attackers, target, maxCount) : [];
+  const isComplete = threats.length < maxCount;
+  if (isComplete) {
+    threatsByNode[node] = threats;
+  } else {
+    // These attackers probably threaten the next node too, so they are tested first.
+    field.attackers = [...new Set([...threats, ...attackers])];
+  }
   return threats;
 }
 
