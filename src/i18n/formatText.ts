@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { getZoneSide, type BoardShape } from '@/domain/board/shapes';
 import type { BoardSize, DialStep, EffectArea, RangeBand, TerrainPiece, Unit } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
+import type { Point } from '@/domain/geometry/point';
 import { formatDistance, formatLength } from '@/domain/input/lengths';
 import type { DisplayUnit } from '@/domain/preferences';
 import type { TurnStep } from '@/domain/timeline/turnStep';
@@ -64,13 +65,13 @@ export function formatUnitName(unit: Unit, units: Unit[]): string {
 }
 
 export function formatUnitPosition(
-  unit: Unit,
-  units: Unit[],
+  name: string,
+  point: Point,
   displayUnit: DisplayUnit,
   t: TFunction,
 ): string {
-  const [x, y] = [unit.x, unit.y].map((lengthIn) => formatLength(lengthIn, displayUnit, 1));
-  return t('board.token', { name: formatUnitName(unit, units), x, y });
+  const [x, y] = [point.x, point.y].map((lengthIn) => formatLength(lengthIn, displayUnit, 1));
+  return t('board.token', { name, x, y });
 }
 
 export function formatDialStep(step: DialStep): string {

@@ -12,7 +12,7 @@ import { moveUnit, setUnitFacing } from '@/domain/board/unitEdits';
 import { offsetByBearing } from '@/domain/geometry/point';
 import { formatLength } from '@/domain/input/lengths';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatUnitPosition, joinParts } from '@/i18n/formatText';
+import { formatUnitName, formatUnitPosition, joinParts } from '@/i18n/formatText';
 import { usePreferencesStore } from '@/store/usePreferencesStore';
 
 import { describeUnitStatus } from './describeUnitStatus';
@@ -43,7 +43,7 @@ export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
   const stepIn = snapStepIn || DEFAULT_STEP_IN;
   const distance = `${formatLength(stepIn, displayUnit)} ${displayUnit}`;
   const status = [
-    formatUnitPosition(unit, play.document.units, displayUnit, t),
+    formatUnitPosition(formatUnitName(unit, play.document.units), unit, displayUnit, t),
     describeUnitStatus(play, unit, displayUnit, t),
   ].join('\n');
   useAnnouncement(joinParts(status, `${unit.facingDeg}°`));

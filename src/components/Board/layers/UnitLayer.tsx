@@ -34,7 +34,7 @@ export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
       <UnitToken
         key={id}
         unitId={id}
-        positionLabel={formatUnitPosition(unit, units, displayUnit, t)}
+        positionLabel={formatUnitPosition(formatUnitName(unit, units), unit, displayUnit, t)}
         isOverlapping={isOverlapping(unit, units)}
         {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue }}
       />
