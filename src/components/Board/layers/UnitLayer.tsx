@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findPilot, getCurrentDialStep } from '@/domain/board/lookup';
 import type { BoardPosition } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
 import type { DisplayUnit } from '@/domain/preferences';
 import { isOverlapping } from '@/domain/rules/overlap';
-import { formatUnitPosition } from '@/i18n/formatText';
+import { formatUnitName } from '@/i18n/formatText';
 
 import { GlidingView, type Glide } from './GlidingView';
 import { UnitToken } from './UnitToken';
@@ -18,7 +17,6 @@ interface Props {
 }
 
 export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
-  const { t } = useTranslation();
   const { units } = position;
   const unitsInDrawingOrder = [
     ...units.filter((unit) => unit.destroyed),
@@ -34,9 +32,9 @@ export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
       <UnitToken
         key={id}
         unitId={id}
-        positionLabel={formatUnitPosition(formatUnitName(unit, units), unit, displayUnit, t)}
+        name={formatUnitName(unit, units)}
         isOverlapping={isOverlapping(unit, units)}
-        {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue }}
+        {...{ x, y, baseRadiusIn, type, side, facingDeg, destroyed, badge, dialValue, displayUnit }}
       />
     );
 

@@ -6,8 +6,9 @@ import { COLORS } from '@/constants/designTokens';
 import type { Base } from '@/domain/board/types';
 import { getCircleBounds } from '@/domain/geometry/bounds';
 import { clamp, offsetByBearing } from '@/domain/geometry/point';
+import type { DisplayUnit } from '@/domain/preferences';
 import { toScreenPoint } from '@/domain/view/camera';
-import { joinParts } from '@/i18n/formatText';
+import { formatUnitPosition, joinParts } from '@/i18n/formatText';
 
 import { DragFollower } from '../gestures/DragFollower';
 import { useProjection } from '../ProjectionContext';
@@ -62,17 +63,18 @@ const TokenDrawing = memo(function TokenDrawing(props: DrawingProps): ReactNode 
 /** Only primitives, so that `memo` skips a token whose unit is a new object with the same values. */
 interface Props extends TokenState, Base {
   unitId: string;
-  positionLabel: string;
+  name: string;
+  displayUnit: DisplayUnit;
 }
 
 export const UnitToken = memo(function UnitToken(props: Props): ReactNode {
-  const { unitId, positionLabel, x, y, baseRadiusIn, ...state } = props;
+  const { unitId, name, displayUnit, x, y, baseRadiusIn, ...state } = props;
   const { t } = useTranslation();
   const { camera } = useProjection();
   const center = toScreenPoint({ x, y }, camera);
   const tokenRadius = getTokenRadius({ baseRadiusIn }, camera);
   const label = joinParts(
-    positionLabel,
+    formatUnitPosition(name, { x, y }, displayUnit, t),
     state.dialValue !== undefined && t('board.tokenDial', { value: state.dialValue }),
     state.destroyed && t('play.destroyed'),
     state.isOverlapping && t('play.overlapping'),
