@@ -45,7 +45,7 @@ export function SceneLayers({ scene, preferences, glide }: SceneProps): ReactNod
         showGrid={showGrid}
         showTextures
       />
-      {threat && <ThreatLayer widthIn={widthIn} heightIn={heightIn} map={threat.map} />}
+      {threat && <ThreatLayer widthIn={widthIn} heightIn={heightIn} map={threat.map} terrain={terrain} />}
       <EdgeRulers widthIn={widthIn} heightIn={heightIn} displayUnit={displayUnit} />
       <RingLayer board={board} units={scene.ringUnits} />
       <GuideLines guides={scene.guides} />

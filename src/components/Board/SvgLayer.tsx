@@ -19,6 +19,7 @@ interface Props {
   origin?: ScreenPoint;
   /** Room around `bounds` for strokes. 0 cuts the drawing at `bounds`. */
   strokeMarginPt?: number;
+  overscanPt?: number;
   /** Describes the drawing to screen readers. */
   label?: string;
   children: ReactNode;
@@ -29,13 +30,14 @@ export function SvgLayer({
   bounds,
   origin = SVG_ORIGIN,
   strokeMarginPt = 4,
+  overscanPt = OVERSCAN_PT,
   label,
   children,
 }: Props): ReactNode {
   const { viewport, magnification } = useProjection();
   const area = intersectBounds(
     expandBounds(bounds, strokeMarginPt),
-    expandBounds(getViewportBounds(viewport), OVERSCAN_PT),
+    expandBounds(getViewportBounds(viewport), overscanPt),
   );
   if (!area) return null;
 

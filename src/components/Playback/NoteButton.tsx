@@ -18,7 +18,7 @@ export function NoteButton({ note, onPress }: Props): ReactNode {
   return (
     <Touchable
       aria-label={note ? t('notes.edit', { note }) : t('notes.add')}
-      style={[layout.fill, layout.row, styles.note]}
+      style={[layout.row, styles.note]}
       onPress={onPress}
     >
       <AppText variant="caption" color={note ? COLORS.text : undefined} numberOfLines={2} style={layout.fill}>

@@ -40,14 +40,14 @@ export function PlaybackDock({ document, playback, board, onEditNote, onBranch }
 
   return (
     <>
-      <ToolPanel board={board}>
-        <View style={[layout.row, styles.noteRow]}>
-          <NoteButton note={snapshot.note} onPress={onEditNote} />
-          {isShortScreen && (
-            <IconButton label={t('playback.branch')} icon="source-branch" onPress={onBranch} />
-          )}
+      <View style={[layout.row, styles.noteRow]}>
+        <View style={layout.fill}>
+          <ToolPanel board={board}>
+            <NoteButton note={snapshot.note} onPress={onEditNote} />
+          </ToolPanel>
         </View>
-      </ToolPanel>
+        {isShortScreen && <IconButton label={t('playback.branch')} icon="source-branch" onPress={onBranch} />}
+      </View>
       <Scrubber
         turns={turns}
         snapshotCount={snapshots.length}

@@ -8,6 +8,8 @@ import type { Segment } from '../geometry/segment';
 /** A measurement from a table edge (`start`) to a shape (`end`). */
 export interface EdgeGuide extends Segment {
   distanceIn: number;
+  /** Set when `end` is the centre of a circle. */
+  radiusIn?: number;
 }
 
 const MIN_GUIDE_LENGTH_IN = 0.001;
@@ -30,9 +32,9 @@ function getAxisGuide(points: Point[], axis: 'x' | 'y', boardLengthIn: number): 
 /** Returns the distances from the two nearest table edges to a polygon's outline or a circle's centre. */
 export function getEdgeGuides(outline: Outline, board: BoardSize): EdgeGuide[] {
   const points = outline.kind === 'circle' ? [outline.center] : outline.vertices;
-  return [getAxisGuide(points, 'x', board.widthIn), getAxisGuide(points, 'y', board.heightIn)].filter(
-    (guide) => guide.distanceIn >= MIN_GUIDE_LENGTH_IN,
-  );
+  return [getAxisGuide(points, 'x', board.widthIn), getAxisGuide(points, 'y', board.heightIn)]
+    .filter((guide) => guide.distanceIn >= MIN_GUIDE_LENGTH_IN)
+    .map((guide) => (outline.kind === 'circle' ? { ...guide, radiusIn: outline.radiusIn } : guide));
 }
 
 /** Returns the guides of every terrain piece and marker, from which a real table can be set up. */

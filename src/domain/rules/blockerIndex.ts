@@ -14,7 +14,9 @@ export interface Blocker {
 export type BlockerIndex = readonly Blocker[];
 
 /** Low and destroyed pieces never block, whatever `piece.blocksLos` is. */
-export function isBlockingPiece(piece: TerrainPiece): boolean {
+export function isBlockingPiece(
+  piece: Pick<TerrainPiece, 'blocksLos' | 'heightClass' | 'destroyed'>,
+): boolean {
   return piece.blocksLos && piece.heightClass !== 'low' && !piece.destroyed;
 }
 

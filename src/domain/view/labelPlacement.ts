@@ -6,6 +6,8 @@ export interface LabelRequest {
   size: Size;
   /** Possible centres of the label, best first. */
   candidates: ScreenPoint[];
+  /** Without room, the label overlaps another and is not left out. */
+  isRequired?: boolean;
 }
 
 const VIEWPORT_MARGIN_PT = 4;
@@ -38,7 +40,7 @@ function measureOverlap(bounds: Bounds, others: Bounds[]): number {
 
 /**
  * Returns a centre for each of `requests`, inside `viewport`, clear of earlier labels and covering as
- * little of `obstacles` as possible. A label that has no room gets null.
+ * little of `obstacles` as possible. An optional label that has no room gets null.
  */
 export function placeLabels(
   requests: LabelRequest[],
@@ -47,8 +49,9 @@ export function placeLabels(
 ): (ScreenPoint | null)[] {
   const placedBounds: Bounds[] = [];
 
-  return requests.map(({ size, candidates }) => {
-    let bestCenter: ScreenPoint | null = null;
+  return requests.map(({ size, candidates, isRequired }) => {
+    const fallback = isRequired ? candidates.at(-1) : undefined;
+    let bestCenter = fallback ? clampToViewport(fallback, size, viewport) : null;
     let bestOverlap = Infinity;
     for (const candidate of candidates) {
       const center = clampToViewport(candidate, size, viewport);

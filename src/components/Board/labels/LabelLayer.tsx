@@ -20,6 +20,7 @@ export interface BoardLabel {
   color: string;
   anchor: LabelAnchor;
   scale?: number;
+  isRequired?: boolean;
   /** The label moves with this unit during a drag. */
   followedUnitId?: string;
   /** The label is out of date, and hidden, while one of these units is dragged. */
@@ -45,10 +46,11 @@ function PlacedLabels({ labels, position, selectedUnit = null }: Props): ReactNo
   const visibleArea = intersectBounds(boardArea, getViewportBounds(viewport));
   if (!visibleArea) return null;
 
-  const requests = labels.map(({ text, anchor, scale }) => {
+  const requests = labels.map(({ text, anchor, scale, isRequired }) => {
     const size = measureLabel(text, scale);
     return {
       size,
+      isRequired,
       candidates: listLabelCandidates(anchor, size, camera).filter((point) =>
         containsPoint(visibleArea, point),
       ),

@@ -8,7 +8,7 @@ export type LabelAnchor =
   | { kind: 'arc'; center: Point; radiusIn: number; bearingDeg: number; angleDeg: number };
 
 const SEGMENT_FRACTIONS = [0.5, 0.3, 0.7, 0, 1];
-const END_GAPS_PT = [8, 16, 26, 38, 52, 70, 95, 125];
+const END_GAPS_PT = Array.from({ length: 24 }, (_, index) => 8 + 7 * index);
 const SEGMENT_GAPS_PT = [12, 30];
 /** Positions along an arc as fractions of its angle, from the middle outward. */
 const ARC_FRACTIONS = [0, -1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, 6, -7, 7, 8].map((step) => step / 16);
@@ -35,7 +35,7 @@ export function listLabelCandidates(anchor: LabelAnchor, size: Size, camera: Cam
     const end = toScreenPoint(anchor.end, camera);
     return [
       ...END_GAPS_PT.map((gap) => offsetLabel(end, bearingDeg + 180, gap, size)),
-      offsetLabel(end, bearingDeg, END_GAPS_PT[0], size),
+      ...END_GAPS_PT.slice(0, 3).map((gap) => offsetLabel(end, bearingDeg, gap, size)),
     ];
   }
 

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { COLORS, SIDE_COLORS, SIGHT_COLORS } from '@/constants/designTokens';
 import type { EdgeGuide } from '@/domain/board/edgeGuides';
 import type { Unit } from '@/domain/board/types';
+import { interpolatePoint } from '@/domain/geometry/point';
 import { formatLength } from '@/domain/input/lengths';
 import type { DisplayUnit, Preferences } from '@/domain/preferences';
 import { getAreaAngle } from '@/domain/rules/effectAreas';
@@ -82,11 +83,16 @@ function getRingLabels(unit: Unit, displayUnit: DisplayUnit): BoardLabel[] {
   return [...bandLabels, ...areaLabels];
 }
 
-export function getGuideLabel({ start, end, distanceIn }: EdgeGuide, displayUnit: DisplayUnit): BoardLabel {
+export function getGuideLabel(
+  { start, end, distanceIn, radiusIn = 0 }: EdgeGuide,
+  displayUnit: DisplayUnit,
+): BoardLabel {
+  const rimPoint = interpolatePoint(end, start, radiusIn < distanceIn ? radiusIn / distanceIn : 0);
   return {
     text: formatLength(distanceIn, displayUnit, 2),
     color: COLORS.primary,
-    anchor: { kind: 'onSegment', start, end },
+    anchor: { kind: 'onSegment', start, end: rimPoint },
+    isRequired: true,
   };
 }
 

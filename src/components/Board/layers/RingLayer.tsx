@@ -14,6 +14,9 @@ import { useProjection } from '../ProjectionContext';
 import { SvgLayer } from '../SvgLayer';
 import { createCirclePath, createSectorPath } from '../svgPaths';
 
+/** A drag brings off-screen parts of a ring into view. More than this would cost too large a bitmap. */
+const DRAG_OVERSCAN_PT = 220;
+
 type RingSource = Pick<Unit, 'x' | 'y' | 'facingDeg' | 'side' | 'baseRadiusIn' | 'ranges' | 'effectAreas'>;
 
 export function RingShapes({ unit }: { unit: RingSource }): ReactNode {
@@ -73,7 +76,10 @@ export function RingLayer({ board, units }: Props): ReactNode {
       )}
       {draggedUnit && (
         <DragFollower unitId={draggedUnit.id}>
-          <SvgLayer bounds={toScreenBounds(getCircleBounds(draggedUnit, getMaxReach(draggedUnit)), camera)}>
+          <SvgLayer
+            bounds={toScreenBounds(getCircleBounds(draggedUnit, getMaxReach(draggedUnit)), camera)}
+            overscanPt={DRAG_OVERSCAN_PT}
+          >
             <RingShapes unit={draggedUnit} />
           </SvgLayer>
         </DragFollower>

@@ -5,19 +5,23 @@ import { Path } from 'react-native-svg';
 import { COLORS, OPACITY } from '@/constants/designTokens';
 import type { ThreatMap } from '@/domain/analysis/threatMap';
 import { getBoardBounds } from '@/domain/board/boardArea';
-import type { BoardSize } from '@/domain/board/types';
+import type { BoardSize, TerrainPiece } from '@/domain/board/types';
+import { getOutline } from '@/domain/geometry/outline';
+import { isBlockingPiece } from '@/domain/rules/blockerIndex';
 import { toScreenBounds, toScreenPoint } from '@/domain/view/camera';
 
 import { useProjection } from '../ProjectionContext';
 import { SvgLayer } from '../SvgLayer';
-import { createPolygonPath } from '../svgPaths';
+import { createOutlinePath, createPolygonPath } from '../svgPaths';
 
 interface Props extends BoardSize {
   map: ThreatMap;
+  /** Its blocking pieces are outlined again above the shading, which would wash them out. */
+  terrain: TerrainPiece[];
 }
 
 /** The levels are translucent and nested, so more enemies give a deeper red. */
-export function ThreatLayer({ map, widthIn, heightIn }: Props): ReactNode {
+export function ThreatLayer({ map, terrain, widthIn, heightIn }: Props): ReactNode {
   const { t } = useTranslation();
   const { camera } = useProjection();
 
@@ -40,6 +44,9 @@ export function ThreatLayer({ map, widthIn, heightIn }: Props): ReactNode {
             fillRule="evenodd"
           />
         ))}
+      {terrain.filter(isBlockingPiece).map((piece) => (
+        <Path key={piece.id} d={createOutlinePath(getOutline(piece), camera)} stroke={COLORS.terrainEdge} />
+      ))}
     </SvgLayer>
   );
 }

@@ -4,6 +4,7 @@ import { ClipPath, Defs, Path } from 'react-native-svg';
 import { COLORS } from '@/constants/designTokens';
 import type { HeightClass, TerrainPiece } from '@/domain/board/types';
 import { getOutline, getOutlineBounds } from '@/domain/geometry/outline';
+import { isBlockingPiece } from '@/domain/rules/blockerIndex';
 import { toScreenBounds, type Camera } from '@/domain/view/camera';
 
 import { createHatchPath, createOutlinePath } from '../svgPaths';
@@ -28,7 +29,7 @@ export function TerrainShape({ piece, camera, showTextures = true }: Props): Rea
   const clipId = useId();
   const outline = getOutline(piece);
   const path = createOutlinePath(outline, camera);
-  const dashPattern = piece.blocksLos && piece.heightClass !== 'low' ? undefined : '4 3';
+  const dashPattern = isBlockingPiece(piece) ? undefined : '4 3';
 
   if (piece.destroyed)
     return <Path d={path} fill="none" stroke={COLORS.terrainDetail} strokeDasharray="1.5 4" />;
