@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { createBranch } from '@/domain/board/documentCopies';
 import type { BoardDocument } from '@/domain/board/types';
+import { openBoard, returnToTabs } from '@/navigation';
 import { useLibraryStore } from '@/store/useLibraryStore';
 import { useToastStore } from '@/store/useToastStore';
 
-import { openBoard, returnToTabs } from './navigation';
 import { useOnceGuard } from './useOnceGuard';
 
 /** Returns a function that branches `document` at a snapshot and opens the new board. */

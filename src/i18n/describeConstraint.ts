@@ -7,10 +7,10 @@ import type { DisplayUnit } from '@/domain/preferences';
 const DESCRIBED_TYPES = ['number', 'string', 'boolean', 'array', 'date', 'datetime'] as const;
 
 /** Returns a sentence that says which values `constraint` allows. */
-export function describeConstraint(constraint: Constraint, unit: DisplayUnit, t: TFunction): string {
+export function describeConstraint(constraint: Constraint, displayUnit: DisplayUnit, t: TFunction): string {
   switch (constraint.kind) {
     case 'length':
-      return t('constraints.length', { ...formatLengthLimit(constraint, unit), unit });
+      return t('constraints.length', { ...formatLengthLimit(constraint, displayUnit), unit: displayUnit });
     case 'characterCount':
       return t(constraint.min > 0 ? 'constraints.requiredText' : 'constraints.optionalText', {
         ...constraint,

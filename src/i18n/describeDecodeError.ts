@@ -20,7 +20,7 @@ function describePath(path: Violation['path'], t: TFunction): string {
 
 export function describeDecodeError(
   error: DecodeError,
-  unit: DisplayUnit,
+  displayUnit: DisplayUnit,
   t: TFunction,
 ): { title: string; message: string } {
   const title = t(`import.errorTitles.${error.code}`);
@@ -30,7 +30,7 @@ export function describeDecodeError(
     title,
     message: t('import.errorMessages.invalidValue', {
       field: describePath(path, t),
-      constraint: describeConstraint(constraint, unit, t),
+      constraint: describeConstraint(constraint, displayUnit, t),
     }),
   };
 }

@@ -17,26 +17,38 @@ export function formatTurnStep({ turn, step }: TurnStep, t: TFunction): string {
   return step === 0 ? t('board.deployment') : t('board.turnStep', { turn, step });
 }
 
-export function formatBoardSize(board: BoardSize, unit: DisplayUnit): string {
-  return `${formatLength(board.widthIn, unit)} × ${formatLength(board.heightIn, unit)} ${unit}`;
+export function formatMatchup(
+  opponent: string | undefined,
+  missionName: string | null,
+  t: TFunction,
+): string {
+  return joinParts(opponent && t('matches.versus', { opponent }), missionName);
 }
 
-export function formatDistanceWithUnit(distanceIn: number, unit: DisplayUnit, limitsIn?: number[]): string {
-  return `${formatDistance(distanceIn, unit, limitsIn)} ${unit}`;
+export function formatBoardSize(board: BoardSize, displayUnit: DisplayUnit): string {
+  return `${formatLength(board.widthIn, displayUnit)} × ${formatLength(board.heightIn, displayUnit)} ${displayUnit}`;
+}
+
+export function formatDistanceWithUnit(
+  distanceIn: number,
+  displayUnit: DisplayUnit,
+  limitsIn?: number[],
+): string {
+  return `${formatDistance(distanceIn, displayUnit, limitsIn)} ${displayUnit}`;
 }
 
 /** Formats `distanceIn` against the move value of `movedUnit`, such as `7.5 / 8 in`. */
-export function formatMoveProgress(distanceIn: number, movedUnit: Unit, unit: DisplayUnit): string {
-  return `${formatDistance(distanceIn, unit, [movedUnit.moveIn])} / ${formatLength(movedUnit.moveIn, unit)} ${unit}`;
+export function formatMoveProgress(distanceIn: number, movedUnit: Unit, displayUnit: DisplayUnit): string {
+  return `${formatDistance(distanceIn, displayUnit, [movedUnit.moveIn])} / ${formatLength(movedUnit.moveIn, displayUnit)} ${displayUnit}`;
 }
 
-export function formatRangeBand(band: RangeBand, unit: DisplayUnit): string {
-  const minimum = band.minIn > 0 ? `${formatLength(band.minIn, unit)}–` : '';
-  return `${band.label} ${minimum}${formatLength(band.maxIn, unit)}`.trim();
+export function formatRangeBand(band: RangeBand, displayUnit: DisplayUnit): string {
+  const minimum = band.minIn > 0 ? `${formatLength(band.minIn, displayUnit)}–` : '';
+  return `${band.label} ${minimum}${formatLength(band.maxIn, displayUnit)}`.trim();
 }
 
-export function formatEffectArea(area: EffectArea, unit: DisplayUnit): string {
-  return `${area.label} ${formatLength(area.sizeIn, unit)}`.trim();
+export function formatEffectArea(area: EffectArea, displayUnit: DisplayUnit): string {
+  return `${area.label} ${formatLength(area.sizeIn, displayUnit)}`.trim();
 }
 
 export function getPieceName(piece: Pick<TerrainPiece, 'label' | 'shape'>, t: TFunction): string {

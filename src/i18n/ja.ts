@@ -136,7 +136,7 @@ export const ja: typeof en = {
     mode: 'モード',
     dataMode: 'データ',
     playMode: 'プレイ',
-    turnStep: 'ターン{{turn}}・ステップ{{step}}',
+    turnStep: 'ターン{{turn}} ステップ{{step}}',
     deployment: '初期配置',
     undo: '元に戻す',
     redo: 'やり直す',
@@ -192,7 +192,7 @@ export const ja: typeof en = {
     lowNeverBlocks: '低い地形では無効',
     draftTitle: '頂点を順にタップ',
     draftIncomplete: '頂点{{vertexCount}}個（3個以上必要）',
-    draftReady: '頂点{{vertexCount}}個・最初の頂点をタップで完了',
+    draftReady: '頂点{{vertexCount}}個 · 最初の頂点をタップで完了',
     removeLastVertex: '最後の頂点を削除',
     removeVertex: '頂点を削除',
     geometryErrors: {
@@ -331,7 +331,7 @@ export const ja: typeof en = {
   sight: {
     chooseSource: '起点のユニットをタップ',
     chooseTarget: '対象のユニットをタップ',
-    enemyCounts: '通る{{clear}}・一部遮蔽{{partial}}・完全遮蔽{{blocked}}',
+    enemyCounts: '通る{{clear}} · 一部遮蔽{{partial}} · 完全遮蔽{{blocked}}',
     verdicts: { clear: '射線が通ります', partial: '一部遮蔽：{{names}}', blocked: '完全遮蔽：{{names}}' },
     labels: { clear: '射線が通る', partial: '一部遮蔽：{{names}}', blocked: '完全遮蔽：{{names}}' },
     marks: { clear: '{{name}}には射線が通る', partial: '{{name}}は一部遮蔽', blocked: '{{name}}は完全遮蔽' },
@@ -356,8 +356,8 @@ export const ja: typeof en = {
   },
   dial: {
     title: 'タイミングダイヤル',
-    subtitle: '{{unit}}・パイロット {{pilot}}',
-    hint: 'ダイヤルを回すかタップして選びます。ターン{{turn}}・ステップ{{step}}に保存されます。',
+    subtitle: '{{unit}} · パイロット {{pilot}}',
+    hint: 'ダイヤルを回すかタップして選びます。ターン{{turn}}のステップ{{step}}に保存されます。',
     orderTitle: 'タイミング順',
     orderSubtitle: 'パイロットのいるメカを値の小さい順に表示',
     orderEmptyTitle: 'パイロットがいません',

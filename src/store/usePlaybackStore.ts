@@ -7,7 +7,7 @@ const SPEEDS = [1, 2, 0.5];
 
 export interface PlaybackState {
   snapshotIndex: number;
-  /** The snapshot shown before `snapshotIndex`, from which units glide. */
+  /** The snapshot shown before `snapshotIndex`, at which the move animation starts. */
   previousIndex: number;
   isPlaying: boolean;
   /** Steps per second. */

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { TableShapes } from '@/components/Board/shapes/TableShapes';
+import { BoardBackground } from '@/components/Board/shapes/BoardBackground';
 import { interpolatePoint, type Point } from '@/domain/geometry/point';
 import { layOutBoard } from '@test/support/boardGestures';
 import { LIMIT_BOARD } from '@test/support/boards';
@@ -44,7 +44,7 @@ async function holdPinch(board: Board) {
 function listDrawings() {
   const world = within(screen.getByTestId('board-world'));
   return [
-    ...world.UNSAFE_getAllByType(TableShapes).map(({ props }) => ({ name: 'terrain', props })),
+    ...world.UNSAFE_getAllByType(BoardBackground).map(({ props }) => ({ name: 'terrain', props })),
     ...world
       .getAllByLabelText(/ at /)
       .map(({ props }) => ({ name: props['aria-label'].split(' at ')[0], props })),

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { GlidingView } from '@/components/Board/layers/GlidingView';
+import { PathAnimationView } from '@/components/Board/layers/PathAnimationView';
 import { emitGestureEvent, layOutBoard } from '@test/support/boardGestures';
 import { buildMatchLog, DUEL_BOARD, LANCER_START, RECORDED_GAME } from '@test/support/boards';
 import { getButton, getImage, queryButton, queryImage } from '@test/support/queries';
@@ -122,7 +122,10 @@ it('glides a unit from its previous position', async () => {
 
   await pressButton('Step forward');
 
-  expect(screen.UNSAFE_getByType(GlidingView).props.path).toMatchObject([LANCER_START, { x: 10, y: 18 }]);
+  expect(screen.UNSAFE_getByType(PathAnimationView).props.path).toMatchObject([
+    LANCER_START,
+    { x: 10, y: 18 },
+  ]);
 });
 
 it('edits the note of the shown step', async () => {

@@ -30,7 +30,7 @@ export function BoardCanvas({
   interaction,
   scene,
   preferences,
-  glide,
+  moveAnimation,
   children,
 }: BoardCanvasProps): ReactNode {
   const { boardSize, viewport, camera, fittedCamera, isCropped, setCamera } = view;
@@ -76,7 +76,7 @@ export function BoardCanvas({
                 </ProjectedView>
               )}
               <ProjectedView projection={projection}>
-                <SceneLayers scene={scene} preferences={preferences} glide={glide} />
+                <SceneLayers scene={scene} preferences={preferences} moveAnimation={moveAnimation} />
                 <DragPreview>{children}</DragPreview>
               </ProjectedView>
             </Animated.View>

@@ -7,7 +7,7 @@ import { getBoardBounds } from '@/domain/board/boardArea';
 import type { BoardPosition } from '@/domain/board/types';
 import { fitCamera, getViewportBounds, toScreenPoint } from '@/domain/view/camera';
 
-import { TableShapes } from './shapes/TableShapes';
+import { BoardBackground } from './shapes/BoardBackground';
 
 /** The board is drawn at this size and scaled down, which thins its strokes in proportion. */
 const DRAWING_SIZE = 220;
@@ -21,7 +21,7 @@ function ThumbnailDrawing({ position, size }: { position: BoardPosition; size: n
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`}>
-      <TableShapes
+      <BoardBackground
         widthIn={board.widthIn}
         heightIn={board.heightIn}
         terrain={terrain}

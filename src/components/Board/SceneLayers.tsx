@@ -8,10 +8,10 @@ import type { BoardScene } from '@/domain/view/scene';
 import { EdgeRulers } from './labels/EdgeRulers';
 import { LabelLayer } from './labels/LabelLayer';
 import { getSceneLabels } from './labels/sceneLabels';
-import type { Glide } from './layers/GlidingView';
 import { GuideLines } from './layers/GuideLines';
 import { HighlightLayer } from './layers/HighlightLayer';
 import { MoveLayer } from './layers/MoveLayer';
+import type { MoveAnimation } from './layers/PathAnimationView';
 import { RingLayer } from './layers/RingLayer';
 import { RulerLayer } from './layers/RulerLayer';
 import { SightLayer } from './layers/SightLayer';
@@ -24,11 +24,11 @@ import { UnitMark } from './layers/UnitMark';
 export interface SceneProps {
   scene: BoardScene;
   preferences: Preferences;
-  glide?: Glide;
+  moveAnimation?: MoveAnimation;
 }
 
 /** Draws `scene` from the bottom layer to the top. */
-export function SceneLayers({ scene, preferences, glide }: SceneProps): ReactNode {
+export function SceneLayers({ scene, preferences, moveAnimation }: SceneProps): ReactNode {
   const { t } = useTranslation();
   const { position, selectedUnit, sight, ruler, threat, comparedUnits } = scene;
   const { board, terrain, markers } = position;
@@ -64,7 +64,7 @@ export function SceneLayers({ scene, preferences, glide }: SceneProps): ReactNod
       {threat && selectedUnit && <ThreatLines target={selectedUnit} enemies={threat.enemies} />}
       {sight?.line && <SightLayer source={sight.source} line={sight.line} terrain={terrain} />}
       <HighlightLayer scene={scene} />
-      <UnitLayer position={position} displayUnit={displayUnit} glide={glide} />
+      <UnitLayer position={position} displayUnit={displayUnit} moveAnimation={moveAnimation} />
       {sight?.enemyStatuses.map(({ unit, status }) => (
         <UnitMark
           key={unit.id}

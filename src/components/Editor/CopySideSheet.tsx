@@ -15,12 +15,12 @@ import type { BoardDocument, Side } from '@/domain/board/types';
 import type { DataState } from './useDataState';
 
 interface Props {
-  data: DataState;
+  dataState: DataState;
   onClose: () => void;
 }
 
 /** Brings in a whole side from another board: first the board is picked, then the sides. */
-export function CopySideSheet({ data, onClose }: Props): ReactNode {
+export function CopySideSheet({ dataState, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [source, setSource] = useState<BoardDocument | null>(null);
   const [sides, setSides] = useState<{ from: Side; to: Side }>({ from: 'A', to: 'A' });
@@ -32,7 +32,7 @@ export function CopySideSheet({ data, onClose }: Props): ReactNode {
         subtitle={t('copySide.chooseBoard')}
         emptyTitle={t('copySide.emptyTitle')}
         emptyMessage={t('copySide.emptyMessage')}
-        isEligible={(summary) => summary.id !== data.document.board.id}
+        isEligible={(summary) => summary.id !== dataState.document.board.id}
         onPick={setSource}
         onClose={onClose}
       />
@@ -40,9 +40,9 @@ export function CopySideSheet({ data, onClose }: Props): ReactNode {
   }
 
   const units = getSideUnits(source, sides.from);
-  const doUnitsFit = canAddUnits(data.document, units.length);
+  const doUnitsFit = canAddUnits(dataState.document, units.length);
   const addUnits = (): void => {
-    data.applyEdit((document, context) => copySide(document, source, sides, context));
+    dataState.applyEdit((document, context) => copySide(document, source, sides, context));
     onClose();
   };
 

@@ -16,21 +16,21 @@ import type { DataState } from './useDataState';
 import type { ShapeCommands } from './useShapeCommands';
 
 interface Props {
-  data: DataState;
+  dataState: DataState;
   commands: ShapeCommands;
 }
 
-function Inspector({ data, commands }: Props): ReactNode {
+function Inspector({ dataState, commands }: Props): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(!useIsShortScreen());
-  const { polygonDraft, selectedShape, selectedUnit } = data;
+  const { polygonDraft, selectedShape, selectedUnit } = dataState;
   const expansion = { isExpanded, onToggle: () => setIsExpanded(!isExpanded) };
 
   if (polygonDraft)
     return (
       <PolygonDraftPanel
         draft={polygonDraft}
-        onChange={data.setPolygonDraft}
+        onChange={dataState.setPolygonDraft}
         onFinish={commands.finishPolygon}
       />
     );
@@ -38,16 +38,16 @@ function Inspector({ data, commands }: Props): ReactNode {
     return (
       <ShapeInspector
         key={selectedShape.id}
-        data={data}
+        dataState={dataState}
         commands={commands}
         shape={selectedShape}
         {...expansion}
       />
     );
   if (selectedUnit)
-    return <UnitInspector key={selectedUnit.id} data={data} unit={selectedUnit} {...expansion} />;
+    return <UnitInspector key={selectedUnit.id} dataState={dataState} unit={selectedUnit} {...expansion} />;
 
-  const hasShapes = getShapes(data.document).length > 0;
+  const hasShapes = getShapes(dataState.document).length > 0;
   return (
     <>
       <DockPanel
@@ -59,7 +59,7 @@ function Inspector({ data, commands }: Props): ReactNode {
             label={t('symmetry.title')}
             icon="flip-horizontal"
             variant="secondary"
-            onPress={() => data.setSheet('boardSymmetry')}
+            onPress={() => dataState.setSheet('boardSymmetry')}
           />
         )}
       </DockPanel>
@@ -68,10 +68,10 @@ function Inspector({ data, commands }: Props): ReactNode {
   );
 }
 
-export function DataDock({ data, commands }: Props): ReactNode {
+export function DataDock({ dataState, commands }: Props): ReactNode {
   const { t } = useTranslation();
   const { startShape } = commands;
-  const isDrafting = data.polygonDraft !== null;
+  const isDrafting = dataState.polygonDraft !== null;
   const tools: Tool[] = [
     { label: t('tools.rect'), icon: SHAPE_ICONS.rect, onPress: () => startShape('terrain', 'rect') },
     { label: t('shapes.circle'), icon: SHAPE_ICONS.circle, onPress: () => startShape('terrain', 'circle') },
@@ -79,20 +79,20 @@ export function DataDock({ data, commands }: Props): ReactNode {
       label: t('shapes.polygon'),
       icon: SHAPE_ICONS.polygon,
       isActive: isDrafting,
-      onPress: () => (isDrafting ? data.setPolygonDraft(null) : startShape('terrain', 'polygon')),
+      onPress: () => (isDrafting ? dataState.setPolygonDraft(null) : startShape('terrain', 'polygon')),
     },
     {
       label: t('shapes.objective'),
       icon: SHAPE_ICONS.objective,
       onPress: () => startShape('objective', 'circle'),
     },
-    { label: t('tools.zone'), icon: 'selection-drag', onPress: () => data.setSheet('zone') },
-    { label: t('tools.unit'), icon: 'robot-outline', onPress: () => data.setSheet('addUnit') },
+    { label: t('tools.zone'), icon: 'selection-drag', onPress: () => dataState.setSheet('zone') },
+    { label: t('tools.unit'), icon: 'robot-outline', onPress: () => dataState.setSheet('addUnit') },
   ];
 
   return (
     <>
-      <Inspector data={data} commands={commands} />
+      <Inspector dataState={dataState} commands={commands} />
       <ToolRow tools={tools} />
     </>
   );

@@ -6,7 +6,7 @@ import { FacingHandle } from '@/components/Board/layers/FacingHandle';
 import type { BoardView } from '@/components/Board/useBoardView';
 import type { MenuItem } from '@/components/Common/MenuSheet';
 import { PillButton } from '@/components/Common/PillButton';
-import { BoardCaption } from '@/components/Inspection/BoardCaption';
+import { BoardCaption } from '@/components/Workspace/BoardCaption';
 import { BoardLayout } from '@/components/Workspace/BoardLayout';
 import { BoardToolbar } from '@/components/Workspace/BoardToolbar';
 import { EditorHeader } from '@/components/Workspace/EditorHeader';
@@ -37,9 +37,9 @@ interface Props {
 export function DataMode({ editor, view }: Props): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferencesStore((state) => state.preferences);
-  const data = useDataState(editor);
-  const commands = useShapeCommands(data, view);
-  const { document, selectedUnit, selectedShape, selectedVertexIndex, polygonDraft, setSheet } = data;
+  const dataState = useDataState(editor);
+  const commands = useShapeCommands(dataState, view);
+  const { document, selectedUnit, selectedShape, selectedVertexIndex, polygonDraft, setSheet } = dataState;
   const scene = { ...createPlainScene(document), selectedUnit: selectedUnit ?? null };
   const counters = joinParts(
     t('editor.terrainCount', { pieceCount: document.terrain.length }),
@@ -63,14 +63,14 @@ export function DataMode({ editor, view }: Props): ReactNode {
 
   /** While a polygon is being tapped out, Undo takes back its corners and not an earlier edit. */
   function getDraftHistory(draft: PolygonDraft): DocumentEditor {
-    const undoEdit = (): void => data.setPolygonDraft({ ...draft, points: draft.points.slice(0, -1) });
+    const undoEdit = (): void => dataState.setPolygonDraft({ ...draft, points: draft.points.slice(0, -1) });
     return { ...editor, canUndo: draft.points.length > 0, canRedo: false, undoEdit };
   }
 
   function removeSelectedVertex(): void {
     if (!selectedShape || selectedVertexIndex === undefined) return;
     commands.setGeometry(selectedShape, removeVertex(selectedShape.geometry, selectedVertexIndex));
-    data.setSelection({ id: selectedShape.id });
+    dataState.setSelection({ id: selectedShape.id });
   }
 
   return (
@@ -91,7 +91,7 @@ export function DataMode({ editor, view }: Props): ReactNode {
           view={view}
           scene={scene}
           preferences={preferences}
-          interaction={createDataInteraction(data, commands, view, preferences.snapStepIn)}
+          interaction={createDataInteraction(dataState, commands, view, preferences.snapStepIn)}
         >
           {polygonDraft && <PolygonDraftLayer points={polygonDraft.points} />}
           {selectedShape && (
@@ -117,14 +117,16 @@ export function DataMode({ editor, view }: Props): ReactNode {
         )
       }
       toolbar={
-        <BoardToolbar view={view} scene={scene} onPressUnit={data.openUnitSheet}>
+        <BoardToolbar view={view} scene={scene} onPressUnit={dataState.openUnitSheet}>
           <HistoryButtons editor={polygonDraft ? getDraftHistory(polygonDraft) : editor} />
         </BoardToolbar>
       }
     >
-      <DataDock data={data} commands={commands} />
-      <DataSheets data={data} commands={commands} view={view} />
-      {selectedUnit && data.isConfirmingDeletion && <DeleteUnitDialog data={data} unit={selectedUnit} />}
+      <DataDock dataState={dataState} commands={commands} />
+      <DataSheets dataState={dataState} commands={commands} view={view} />
+      {selectedUnit && dataState.isConfirmingDeletion && (
+        <DeleteUnitDialog dataState={dataState} unit={selectedUnit} />
+      )}
     </BoardLayout>
   );
 }

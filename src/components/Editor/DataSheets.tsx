@@ -20,27 +20,27 @@ import type { ShapeCommands } from './useShapeCommands';
 import { ZoneSheet } from './ZoneSheet';
 
 interface Props {
-  data: DataState;
+  dataState: DataState;
   commands: ShapeCommands;
   view: BoardView;
 }
 
-export function DataSheets({ data, commands, view }: Props): ReactNode {
+export function DataSheets({ dataState, commands, view }: Props): ReactNode {
   const { t } = useTranslation();
-  const { document, selectedShape, selectedUnit, applyEdit, setSheet } = data;
+  const { document, selectedShape, selectedUnit, applyEdit, setSheet } = dataState;
   const onClose = (): void => setSheet(null);
 
   function addUnit(template: UnitTemplate, side: Side): void {
     applyEdit((current, context) => addUnitFromTemplate(current, template, { side }, context));
-    data.setSelection(null);
+    dataState.setSelection(null);
   }
 
   function selectShape(shape: BoardShape): void {
-    data.setSelection({ id: shape.id });
+    dataState.setSelection({ id: shape.id });
     view.revealPoint(getPivot(shape.geometry));
   }
 
-  switch (data.sheet) {
+  switch (dataState.sheet) {
     case 'addUnit':
       return (
         <AddUnitSheet
@@ -51,11 +51,11 @@ export function DataSheets({ data, commands, view }: Props): ReactNode {
         />
       );
     case 'copySide':
-      return <CopySideSheet data={data} onClose={onClose} />;
+      return <CopySideSheet dataState={dataState} onClose={onClose} />;
     case 'zone':
       return <ZoneSheet markers={document.markers} onStart={commands.startShape} onClose={onClose} />;
     case 'unit':
-      return selectedUnit && <UnitSheet data={data} unit={selectedUnit} onClose={onClose} />;
+      return selectedUnit && <UnitSheet dataState={dataState} unit={selectedUnit} onClose={onClose} />;
     case 'shapeList':
       return <ShapeListSheet shapes={getShapes(document)} onSelect={selectShape} onClose={onClose} />;
     case 'boardSymmetry':

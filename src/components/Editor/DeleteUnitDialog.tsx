@@ -9,17 +9,17 @@ import { deleteUnit, setUnitDestroyed } from '@/domain/board/unitEdits';
 import type { DataState } from './useDataState';
 
 interface Props {
-  data: DataState;
+  dataState: DataState;
   unit: Unit;
 }
 
-export function DeleteUnitDialog({ data, unit }: Props): ReactNode {
+export function DeleteUnitDialog({ dataState, unit }: Props): ReactNode {
   const { t } = useTranslation();
 
   function applyAndClose(edit: DocumentEdit): void {
-    data.applyEdit(edit);
-    data.setIsConfirmingDeletion(false);
-    data.setSheet(null);
+    dataState.applyEdit(edit);
+    dataState.setIsConfirmingDeletion(false);
+    dataState.setSheet(null);
   }
 
   return (
@@ -28,7 +28,7 @@ export function DeleteUnitDialog({ data, unit }: Props): ReactNode {
       message={t('units.deleteRecordedMessage', { name: unit.name })}
       confirmLabel={t('common.delete')}
       onConfirm={() => applyAndClose((document) => deleteUnit(document, unit.id))}
-      onCancel={() => data.setIsConfirmingDeletion(false)}
+      onCancel={() => dataState.setIsConfirmingDeletion(false)}
     >
       {!unit.destroyed && (
         <Button

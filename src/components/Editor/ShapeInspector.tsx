@@ -23,22 +23,22 @@ import type { DataState } from './useDataState';
 import type { ShapeCommands } from './useShapeCommands';
 
 interface Props extends ExpansionProps {
-  data: DataState;
+  dataState: DataState;
   commands: ShapeCommands;
   shape: BoardShape;
 }
 
-export function ShapeInspector({ data, commands, shape, isExpanded, onToggle }: Props): ReactNode {
+export function ShapeInspector({ dataState, commands, shape, isExpanded, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
-  const { applyEdit, setSheet } = data;
+  const { applyEdit, setSheet } = dataState;
   const { id, role, geometry } = shape;
-  const piece = findById(data.document.terrain, id);
+  const piece = findById(dataState.document.terrain, id);
   const zoneSide = getZoneSide(role);
   const fields = getMeasurementNames(geometry).map((name): MeasurementField => ({
     label: t(`editor.measurements.${name}`),
     quantity: name === 'angle' ? 'angle' : 'length',
     value: getMeasurement(geometry, name),
-    limit: getMeasurementLimit(geometry, name, data.document.board),
+    limit: getMeasurementLimit(geometry, name, dataState.document.board),
     setValue: (document, value) => setShapeMeasurement(document, id, name, value),
   }));
 

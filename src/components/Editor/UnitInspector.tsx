@@ -14,14 +14,14 @@ import type { DataState } from './useDataState';
 import { useUnitCommands } from './useUnitCommands';
 
 interface Props extends ExpansionProps {
-  data: DataState;
+  dataState: DataState;
   unit: Unit;
 }
 
-export function UnitInspector({ data, unit, isExpanded, onToggle }: Props): ReactNode {
+export function UnitInspector({ dataState, unit, isExpanded, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
-  const commands = useUnitCommands(data, unit);
-  const { minX, minY, maxX, maxY } = getBaseRange(data.document.board, unit.baseRadiusIn);
+  const commands = useUnitCommands(dataState, unit);
+  const { minX, minY, maxX, maxY } = getBaseRange(dataState.document.board, unit.baseRadiusIn);
   const fields: MeasurementField[] = [
     {
       label: t('editor.measurements.centerX'),
@@ -50,14 +50,14 @@ export function UnitInspector({ data, unit, isExpanded, onToggle }: Props): Reac
     <>
       <InspectorHeader
         title={unit.name}
-        description={joinParts(getUnitBadge(unit, data.document.units), t(`units.types.${unit.type}`))}
+        description={joinParts(getUnitBadge(unit, dataState.document.units), t(`units.types.${unit.type}`))}
         isExpanded={isExpanded}
         onToggle={onToggle}
-        onEdit={() => data.setSheet('unit')}
+        onEdit={() => dataState.setSheet('unit')}
         onDuplicate={commands.duplicateUnit}
         onDelete={commands.requestDeletion}
       />
-      {isExpanded && <MeasurementFields fields={fields} applyEdit={data.applyEdit} />}
+      {isExpanded && <MeasurementFields fields={fields} applyEdit={dataState.applyEdit} />}
     </>
   );
 }

@@ -23,22 +23,22 @@ import type { DataState } from './useDataState';
 import { useUnitCommands } from './useUnitCommands';
 
 interface Props {
-  data: DataState;
+  dataState: DataState;
   unit: Unit;
   onClose: () => void;
 }
 
-export function UnitSheet({ data, unit, onClose }: Props): ReactNode {
+export function UnitSheet({ dataState, unit, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const showToast = useToastStore((state) => state.showToast);
   const roster = useRoster();
-  const commands = useUnitCommands(data, unit);
+  const commands = useUnitCommands(dataState, unit);
   const form = useUnitForm(unit, unit.side);
   const [isPilotSheetOpen, setIsPilotSheetOpen] = useState(false);
-  const pilot = findPilot(data.document, unit);
+  const pilot = findPilot(dataState.document, unit);
 
   function saveUnit(values: UnitFormValues): void {
-    data.applyEdit((document) => setUnitProfile(document, unit.id, values, values.side));
+    dataState.applyEdit((document) => setUnitProfile(document, unit.id, values, values.side));
   }
 
   const saveAndDuplicate = form.handleSubmit((values) => {
@@ -68,7 +68,7 @@ export function UnitSheet({ data, unit, onClose }: Props): ReactNode {
       <FormSheet
         form={form}
         title={t(`units.types.${unit.type}`)}
-        subtitle={formatUnitName(unit, data.document.units)}
+        subtitle={formatUnitName(unit, dataState.document.units)}
         preview={<ProfilePreview control={form.control} />}
         actions={actions}
         onSubmit={saveUnit}
@@ -96,7 +96,7 @@ export function UnitSheet({ data, unit, onClose }: Props): ReactNode {
         <PilotSheet
           unit={unit}
           pilot={pilot}
-          applyEdit={data.applyEdit}
+          applyEdit={dataState.applyEdit}
           onClose={() => setIsPilotSheetOpen(false)}
         />
       )}

@@ -41,12 +41,12 @@ function createDraftInteraction(
 
 /** A touch reaches the selection's handles first, then units, then shapes. */
 export function createDataInteraction(
-  data: DataState,
+  dataState: DataState,
   commands: ShapeCommands,
   view: BoardView,
   snapStepIn: number,
 ): BoardInteraction {
-  const { document, selectedUnit, selectedShape, polygonDraft, setSelection, applyEdit } = data;
+  const { document, selectedUnit, selectedShape, polygonDraft, setSelection, applyEdit } = dataState;
   if (polygonDraft) return createDraftInteraction(polygonDraft, commands, view, snapStepIn);
 
   const { touchRadiusIn } = view;
@@ -73,7 +73,7 @@ export function createDataInteraction(
   return {
     resolveDrag: (point) => {
       const handle = selectedShape && findHandle(selectedShape, point, touchRadiusIn);
-      if (handle) return createHandleDrag(selectedShape, handle, data, commands, snapStepIn);
+      if (handle) return createHandleDrag(selectedShape, handle, dataState, commands, snapStepIn);
       if (selectedUnit && isOnFacingHandle(point, selectedUnit, document.units, view)) {
         return createFacingDrag(selectedUnit, view, snapStepIn, applyEdit);
       }
@@ -81,7 +81,7 @@ export function createDataInteraction(
       const shape = findDraggableShapeAt(getShapes(document), point, touchRadiusIn, selectedId);
       const prefersShape = shape?.id === selectedId && !findUnitAt(document.units, point, 0, selectedId);
       if (unit && !prefersShape) return createPlacementDrag(unit);
-      return shape ? createShapeDrag(shape, data, commands, snapStepIn) : null;
+      return shape ? createShapeDrag(shape, dataState, commands, snapStepIn) : null;
     },
 
     onTap: (point) => {
@@ -90,7 +90,7 @@ export function createDataInteraction(
       const shape = findNextShapeAt(getShapes(document), point, touchRadiusIn, selectedId);
       if (selectedShape && (handle?.kind === 'vertex' || handle?.kind === 'midpoint'))
         tapPolygonHandle(selectedShape, handle);
-      else if (unit) data.openUnitSheet(unit);
+      else if (unit) dataState.openUnitSheet(unit);
       else setSelection(shape ? { id: shape.id } : null);
     },
   };

@@ -19,7 +19,7 @@ import type { ShapeCommands } from './useShapeCommands';
 /** The shape stays drawn where it was, as a ghost, while its outline follows the finger. */
 export function createShapeDrag(
   shape: BoardShape,
-  data: DataState,
+  dataState: DataState,
   commands: ShapeCommands,
   snapStepIn: number,
 ): BoardDrag {
@@ -30,16 +30,16 @@ export function createShapeDrag(
 
   return {
     origin,
-    constraint: { size: getBoundsSize(bounds), range: getBoardBounds(data.document.board), snapStepIn },
+    constraint: { size: getBoundsSize(bounds), range: getBoardBounds(dataState.document.board), snapStepIn },
     renderPreview: (point) => (
       <>
         <DraggedView origin={origin}>
           <ShapeOutline geometry={shape.geometry} color={COLORS.primary} />
         </DraggedView>
-        <EdgeGuides outline={getOutline(moveShape(point))} position={data.document} />
+        <EdgeGuides outline={getOutline(moveShape(point))} position={dataState.document} />
       </>
     ),
-    onStart: () => data.setSelection({ id: shape.id }),
+    onStart: () => dataState.setSelection({ id: shape.id }),
     onDrop: (point) => commands.setGeometry(shape, moveShape(point)),
   };
 }
@@ -47,21 +47,24 @@ export function createShapeDrag(
 export function createHandleDrag(
   shape: BoardShape,
   handle: ShapeHandle,
-  data: DataState,
+  dataState: DataState,
   commands: ShapeCommands,
   snapStepIn: number,
 ): BoardDrag {
-  const reshape = (point: Point): Geometry => moveHandle(shape.geometry, handle, point, snapStepIn);
+  const getDraggedGeometry = (point: Point): Geometry =>
+    moveHandle(shape.geometry, handle, point, snapStepIn);
   const isRotation = handle.kind === 'rotation';
 
   return {
     origin: handle.point,
     constraint: createPointConstraint(UNCONSTRAINED.range, isRotation ? 0 : snapStepIn),
-    renderPreview: (point) => <ShapeHandles geometry={reshape(point)} position={data.document} />,
+    renderPreview: (point) => (
+      <ShapeHandles geometry={getDraggedGeometry(point)} position={dataState.document} />
+    ),
     describePoint: isRotation
-      ? (point) => ({ text: `${reshape(point).rotationDeg}°`, color: COLORS.primary })
+      ? (point) => ({ text: `${getDraggedGeometry(point).rotationDeg}°`, color: COLORS.primary })
       : undefined,
-    onStart: () => data.setSelection({ id: shape.id }),
-    onDrop: (point) => commands.setGeometry(shape, reshape(point)),
+    onStart: () => dataState.setSelection({ id: shape.id }),
+    onDrop: (point) => commands.setGeometry(shape, getDraggedGeometry(point)),
   };
 }

@@ -27,13 +27,13 @@ export interface ShapeCommands {
   copySymmetrically: (shapes: BoardShape[], symmetry: Symmetry) => void;
 }
 
-export function useShapeCommands(data: DataState, view: BoardView): ShapeCommands {
+export function useShapeCommands(dataState: DataState, view: BoardView): ShapeCommands {
   const { t } = useTranslation();
   const showToast = useToastStore((state) => state.showToast);
-  const { applyEdit, setSelection, setPolygonDraft } = data;
+  const { applyEdit, setSelection, setPolygonDraft } = dataState;
 
   function checkLimits(roles: ShapeRole[]): boolean {
-    const limitName = findExceededShapeLimit(data.document, roles);
+    const limitName = findExceededShapeLimit(dataState.document, roles);
     if (limitName) showToast('warning', t(`limits.${limitName}`, LIMITS[limitName]));
     return limitName === null;
   }
@@ -62,7 +62,7 @@ export function useShapeCommands(data: DataState, view: BoardView): ShapeCommand
       if (kind !== 'polygon') {
         createShape(
           role,
-          createDefaultGeometry(data.document, role, kind, getBoundsCenter(view.visibleArea)),
+          createDefaultGeometry(dataState.document, role, kind, getBoundsCenter(view.visibleArea)),
         );
       } else if (checkLimits([role])) {
         setSelection(null);
@@ -83,7 +83,7 @@ export function useShapeCommands(data: DataState, view: BoardView): ShapeCommand
         addAndSelect(role, (document, context) => duplicateShape(document, id, context));
     },
     copySymmetrically: (shapes, symmetry) => {
-      const copies = getSymmetricCopies(data.document, shapes, symmetry);
+      const copies = getSymmetricCopies(dataState.document, shapes, symmetry);
       if (copies.length === 0) {
         showToast('warning', t('symmetry.nothingToCopy'));
       } else if (checkLimits(copies.map((copy) => copy.role))) {

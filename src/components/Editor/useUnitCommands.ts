@@ -14,27 +14,27 @@ interface UnitCommands {
   requestDeletion: () => void;
 }
 
-export function useUnitCommands(data: DataState, unit: Unit): UnitCommands {
+export function useUnitCommands(dataState: DataState, unit: Unit): UnitCommands {
   const { t } = useTranslation();
   const showToast = useToastStore((state) => state.showToast);
 
   return {
     duplicateUnit: () => {
-      if (!canAddUnits(data.document, 1)) {
+      if (!canAddUnits(dataState.document, 1)) {
         showToast('warning', t('limits.unitCount', LIMITS.unitCount));
         return;
       }
-      const { units } = data.applyEdit((document, context) => duplicateUnit(document, unit.id, context));
-      data.setSelection({ id: units[units.length - 1].id });
-      data.setSheet(null);
+      const { units } = dataState.applyEdit((document, context) => duplicateUnit(document, unit.id, context));
+      dataState.setSelection({ id: units[units.length - 1].id });
+      dataState.setSheet(null);
     },
     requestDeletion: () => {
-      if (isUnitRecorded(data.document, unit.id)) {
-        data.setIsConfirmingDeletion(true);
+      if (isUnitRecorded(dataState.document, unit.id)) {
+        dataState.setIsConfirmingDeletion(true);
         return;
       }
-      data.applyEdit((document) => deleteUnit(document, unit.id));
-      data.setSheet(null);
+      dataState.applyEdit((document) => deleteUnit(document, unit.id));
+      dataState.setSheet(null);
     },
   };
 }

@@ -4,21 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/Common/IconButton';
 import { PillButton } from '@/components/Common/PillButton';
+import { BoardCaption } from '@/components/Workspace/BoardCaption';
 import type { InspectedBoard } from '@/hooks/useInspectedBoard';
 import { formatUnitName } from '@/i18n/formatText';
 
-import { BoardCaption } from './BoardCaption';
-
 interface Props {
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   onOpenReport: () => void;
 }
 
 /** Names the compared board and the enemies that threaten the selected unit. */
-export function AnalysisOverlay({ board, onOpenReport }: Props): ReactNode {
+export function AnalysisOverlay({ inspectedBoard, onOpenReport }: Props): ReactNode {
   const { t } = useTranslation();
-  const { comparison, threat } = board;
-  const { selectedUnit, position, sight } = board.scene;
+  const { comparison, threat } = inspectedBoard;
+  const { selectedUnit, position, sight } = inspectedBoard.scene;
   const enemyNames = (threat.threateningEnemies ?? []).map((enemy) => formatUnitName(enemy, position.units));
 
   return (
@@ -34,7 +33,7 @@ export function AnalysisOverlay({ board, onOpenReport }: Props): ReactNode {
             label={t('compare.stop')}
             icon="close-circle-outline"
             variant="plain"
-            onPress={() => board.updateInspection({ comparedBoardId: null })}
+            onPress={() => inspectedBoard.updateInspection({ comparedBoardId: null })}
           />
         </View>
       )}

@@ -17,17 +17,17 @@ import { TimingOrderSheet } from './TimingOrderSheet';
 export type AnalysisSheetName = 'timingOrder' | 'report' | 'compare';
 
 export function getAnalysisMenuItems(
-  board: InspectedBoard,
+  inspectedBoard: InspectedBoard,
   openSheet: (sheet: AnalysisSheetName) => void,
   t: TFunction,
 ): MenuItem[] {
   const hideRingsItem: MenuItem = {
     label: t('board.hideRanges'),
     icon: 'circle-off-outline',
-    onPress: () => board.updateInspection({ ringUnitIds: [] }),
+    onPress: () => inspectedBoard.updateInspection({ ringUnitIds: [] }),
   };
   return [
-    ...(board.scene.ringUnits.length > 0 ? [hideRingsItem] : []),
+    ...(inspectedBoard.scene.ringUnits.length > 0 ? [hideRingsItem] : []),
     {
       label: t('dial.orderTitle'),
       icon: 'sort-clock-ascending-outline',
@@ -41,26 +41,27 @@ export function getAnalysisMenuItems(
 interface Props {
   /** The screen's open sheet. Nothing renders unless it is an `AnalysisSheetName`. */
   sheet: string | null;
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   view: BoardView;
   onClose: () => void;
 }
 
-export function AnalysisSheets({ sheet, board, view, onClose }: Props): ReactNode {
+export function AnalysisSheets({ sheet, inspectedBoard, view, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { position } = board.scene;
+  const { position } = inspectedBoard.scene;
   const { id, widthIn, heightIn } = position.board;
   const size = formatBoardSize(position.board, useDisplayUnit());
 
   function showUnit(unit: Unit): void {
     onClose();
-    board.setInspection(focusUnit(board.inspection, unit.id));
+    inspectedBoard.setInspection(focusUnit(inspectedBoard.inspection, unit.id));
     view.revealPoint(unit);
   }
 
   if (sheet === 'timingOrder')
     return <TimingOrderSheet position={position} onShowUnit={showUnit} onClose={onClose} />;
-  if (sheet === 'report') return <ReportSheet board={board} onShowUnit={showUnit} onClose={onClose} />;
+  if (sheet === 'report')
+    return <ReportSheet inspectedBoard={inspectedBoard} onShowUnit={showUnit} onClose={onClose} />;
   if (sheet !== 'compare') return null;
   return (
     <BoardPickerSheet
@@ -72,7 +73,7 @@ export function AnalysisSheets({ sheet, board, view, onClose }: Props): ReactNod
         summary.id !== id && summary.widthIn === widthIn && summary.heightIn === heightIn
       }
       onPick={(document) => {
-        board.updateInspection({ comparedBoardId: document.board.id });
+        inspectedBoard.updateInspection({ comparedBoardId: document.board.id });
         onClose();
       }}
       onClose={onClose}

@@ -35,15 +35,15 @@ function BoardKey({ position, turnStep, color }: TimedPosition & { color: string
 }
 
 interface Props {
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   onShowUnit: (unit: Unit) => void;
   onClose: () => void;
 }
 
-export function ReportSheet({ board, onShowUnit, onClose }: Props): ReactNode {
+export function ReportSheet({ inspectedBoard, onShowUnit, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { comparison, turnStep } = board;
-  const { position } = board.scene;
+  const { comparison, turnStep } = inspectedBoard;
+  const { position } = inspectedBoard.scene;
   const report = useAnalysis(createReportJob, { position, turnStep });
   const comparedReport = useAnalysis(createReportJob, comparison);
 

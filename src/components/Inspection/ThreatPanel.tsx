@@ -19,13 +19,13 @@ function describeThreatCount(enemies: Unit[] | null, t: TFunction): string {
 }
 
 interface Props {
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
 }
 
-export function ThreatPanel({ board }: Props): ReactNode {
+export function ThreatPanel({ inspectedBoard }: Props): ReactNode {
   const { t } = useTranslation();
-  const { selectedUnit, position } = board.scene;
-  const { threateningEnemies, progress } = board.threat;
+  const { selectedUnit, position } = inspectedBoard.scene;
+  const { threateningEnemies, progress } = inspectedBoard.threat;
   const icon = <IconTile icon="radar" />;
   const modeOptions: ChoiceOption<ThreatMode>[] = [
     { value: 'now', label: t('threat.now') },
@@ -58,9 +58,9 @@ export function ThreatPanel({ board }: Props): ReactNode {
       <SegmentedControl
         label={t('threat.map')}
         options={modeOptions}
-        value={board.inspection.threatMode}
+        value={inspectedBoard.inspection.threatMode}
         isContentSized
-        onChange={(threatMode) => board.updateInspection({ threatMode })}
+        onChange={(threatMode) => inspectedBoard.updateInspection({ threatMode })}
       />
     </DockPanel>
   );

@@ -8,14 +8,14 @@ import { SightVerdict } from './SightVerdict';
 import { ThreatPanel } from './ThreatPanel';
 
 interface Props {
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   /** Shown while no tool needs the row. */
   children: ReactNode;
 }
 
-export function ToolPanel({ board, children }: Props): ReactNode {
-  const { tool, isThreatShown } = board.inspection;
-  const { sight, ruler, position } = board.scene;
+export function ToolPanel({ inspectedBoard, children }: Props): ReactNode {
+  const { tool, isThreatShown } = inspectedBoard.inspection;
+  const { sight, ruler, position } = inspectedBoard.scene;
 
   if (tool === 'sight') {
     return sight?.line ? (
@@ -25,5 +25,5 @@ export function ToolPanel({ board, children }: Props): ReactNode {
     );
   }
   if (tool === 'ruler') return <RulerPanel ruler={ruler} units={position.units} />;
-  return isThreatShown ? <ThreatPanel board={board} /> : children;
+  return isThreatShown ? <ThreatPanel inspectedBoard={inspectedBoard} /> : children;
 }

@@ -10,19 +10,19 @@ import type { Unit } from '@/domain/board/types';
 import { measureDistance, type Point } from '@/domain/geometry/point';
 import { constrainPoint, createPointConstraint } from '@/domain/geometry/snapping';
 import type { Preferences } from '@/domain/preferences';
-import { tapGround, type RulerEnd } from '@/domain/view/inspection';
+import { tapBackground, type RulerEnd } from '@/domain/view/inspection';
 import type { InspectedBoard } from '@/hooks/useInspectedBoard';
 import { formatDistanceWithUnit } from '@/i18n/formatText';
 
 /** Returns how Play Mode and Playback respond to touches. They differ in `createUnitDrag`. */
 export function createInspectionInteraction(
-  board: InspectedBoard,
+  inspectedBoard: InspectedBoard,
   view: BoardView,
   preferences: Preferences,
   createUnitDrag: (unit: Unit) => BoardDrag | null,
 ): BoardInteraction {
-  const { inspection } = board;
-  const { units, terrain } = board.scene.position;
+  const { inspection } = inspectedBoard;
+  const { units, terrain } = inspectedBoard.scene.position;
   const boardBounds = getBoardBounds(view.boardSize);
   const findUnit = (point: Point): Unit | undefined =>
     findUnitAt(units, point, view.touchRadiusIn, inspection.selectedId);
@@ -47,8 +47,8 @@ export function createInspectionInteraction(
         ),
         color: COLORS.objective,
       }),
-      onStart: () => board.updateInspection({ rulerEnds: [start] }),
-      onDrop: (point) => board.updateInspection({ rulerEnds: [start, toRulerEnd(point)] }),
+      onStart: () => inspectedBoard.updateInspection({ rulerEnds: [start] }),
+      onDrop: (point) => inspectedBoard.updateInspection({ rulerEnds: [start, toRulerEnd(point)] }),
     };
   }
 
@@ -61,7 +61,7 @@ export function createInspectionInteraction(
     onTap: (point) => {
       const unit = findUnit(point);
       if (unit) {
-        board.pressUnit(unit);
+        inspectedBoard.pressUnit(unit);
         return;
       }
       const piece = findNextShapeAt(
@@ -70,7 +70,7 @@ export function createInspectionInteraction(
         view.touchRadiusIn,
         inspection.selectedId,
       );
-      board.setInspection(tapGround(inspection, snapPoint(point), piece?.id ?? null));
+      inspectedBoard.setInspection(tapBackground(inspection, snapPoint(point), piece?.id ?? null));
     },
   };
 }

@@ -8,8 +8,8 @@ import type { InspectedBoard } from '@/hooks/useInspectedBoard';
 const TOOL_ICONS: Record<BoardTool, IconName> = { move: 'cursor-move', sight: 'eye-outline', ruler: 'ruler' };
 
 /** Returns a button for each of `tools`, then one for the threat map. */
-export function getInspectionTools(board: InspectedBoard, tools: BoardTool[], t: TFunction): Tool[] {
-  const { inspection, setInspection } = board;
+export function getInspectionTools(inspectedBoard: InspectedBoard, tools: BoardTool[], t: TFunction): Tool[] {
+  const { inspection, setInspection } = inspectedBoard;
   return [
     ...tools.map((tool) => ({
       label: t(`tools.${tool}`),

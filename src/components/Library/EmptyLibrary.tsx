@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/Common/EmptyState';
 import { COLORS } from '@/constants/designTokens';
 import { createRect } from '@/domain/geometry/transform';
 import { IDENTITY_CAMERA } from '@/domain/view/camera';
-import { openImport } from '@/hooks/navigation';
+import { openImport } from '@/navigation';
 
 const MECH_CENTER = { x: 0, y: 0 };
 const DRONE_CENTER = { x: 68, y: -53 };

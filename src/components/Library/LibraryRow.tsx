@@ -9,7 +9,7 @@ import { renameBoard, setUpdatedAt } from '@/domain/board/boardEdits';
 import { copyDocument } from '@/domain/board/documentCopies';
 import { LIMITS } from '@/domain/board/limits';
 import type { DocumentEdit } from '@/domain/board/types';
-import { openExport, openRecord } from '@/hooks/navigation';
+import { openExport, openRecord } from '@/navigation';
 import { useLibraryStore } from '@/store/useLibraryStore';
 
 import { DeleteRecordDialog } from './DeleteRecordDialog';

@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { TextField } from '@/components/Common/TextField';
 import { NewBoardSheet } from '@/components/NewBoard/NewBoardSheet';
 import { SPACING } from '@/constants/designTokens';
-import { openImport } from '@/hooks/navigation';
+import { openImport } from '@/navigation';
 import { useLibraryStore } from '@/store/useLibraryStore';
 
 import { EmptyLibrary } from './EmptyLibrary';

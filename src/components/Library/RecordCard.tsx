@@ -11,7 +11,7 @@ import { RESULT_COLORS, SPACING } from '@/constants/designTokens';
 import type { BoardSummary } from '@/domain/board/boardSummary';
 import { useStoredPosition } from '@/hooks/useStoredDocument';
 import { formatEditedDate, formatFullDate } from '@/i18n/formatDate';
-import { joinParts } from '@/i18n/formatText';
+import { formatMatchup, joinParts } from '@/i18n/formatText';
 
 /** Each mounted card loads its document for the thumbnail, so lists mount few beyond the visible ones. */
 export const RECORD_LIST_PROPS = {
@@ -39,10 +39,7 @@ export function RecordCard({ summary, showsMatchDate = false, onPress, children 
   const position = useStoredPosition(summary);
   const { name, missionName, match } = summary;
   const result = match && t(`matches.results.${match.result}`);
-  const subtitle = joinParts(
-    match?.opponentLabel && t('matches.versus', { opponent: match.opponentLabel }),
-    missionName,
-  );
+  const subtitle = formatMatchup(match?.opponentLabel, missionName, t);
   const date =
     match && showsMatchDate ? formatFullDate(match.playedOn, t) : formatEditedDate(summary.updatedAt, t);
   const details = joinParts(date, t('library.turnCount', { count: summary.turnCount }));

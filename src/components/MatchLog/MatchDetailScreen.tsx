@@ -12,8 +12,8 @@ import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { NotFoundScreen } from '@/components/Shell/NotFoundScreen';
 import { setMatchMeta } from '@/domain/board/boardEdits';
 import { summarizeTurns } from '@/domain/timeline/turnSummaries';
-import { navigateBack, openExport, openPlayback } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
+import { navigateBack, openExport, openPlayback } from '@/navigation';
 
 import { MatchMetaSheet } from './MatchMetaSheet';
 import { MatchSummary } from './MatchSummary';

@@ -15,7 +15,7 @@ import { SIDES, type BoardDocument, type MatchMeta } from '@/domain/board/types'
 import { getTurnCount } from '@/domain/timeline/turnStep';
 import { useBranching } from '@/hooks/useBranching';
 import { formatFullDate } from '@/i18n/formatDate';
-import { joinParts } from '@/i18n/formatText';
+import { formatMatchup } from '@/i18n/formatText';
 
 interface Props {
   document: BoardDocument;
@@ -26,10 +26,7 @@ export function MatchSummary({ document, meta }: Props): ReactNode {
   const { t } = useTranslation();
   const branchAt = useBranching(document);
   const { board, snapshots } = document;
-  const subtitle = joinParts(
-    meta.opponentLabel && t('matches.versus', { opponent: meta.opponentLabel }),
-    board.missionName,
-  );
+  const subtitle = formatMatchup(meta.opponentLabel, board.missionName, t);
   const losses = SIDES.map((side) => ({
     label: t('matches.sideLosses', { side }),
     value: getSideUnits(document, side).filter((unit) => unit.destroyed).length,

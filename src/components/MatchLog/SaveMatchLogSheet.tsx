@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { createMatchLog } from '@/domain/board/documentCopies';
 import type { BoardDocument, MatchMeta } from '@/domain/board/types';
-import { openMatchLog } from '@/hooks/navigation';
 import { getLocalIsoDate } from '@/i18n/formatDate';
+import { openMatchLog } from '@/navigation';
 import { useLibraryStore } from '@/store/useLibraryStore';
 
 import { MatchMetaSheet } from './MatchMetaSheet';

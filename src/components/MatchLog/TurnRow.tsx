@@ -11,8 +11,8 @@ import { COLORS, SPACING } from '@/constants/designTokens';
 import { getById } from '@/domain/board/lookup';
 import type { BoardDocument } from '@/domain/board/types';
 import { getFirstStepIndex, type TurnSummary } from '@/domain/timeline/turnSummaries';
-import { openPlayback } from '@/hooks/navigation';
 import { formatUnitName, joinParts } from '@/i18n/formatText';
+import { openPlayback } from '@/navigation';
 
 interface Props {
   summary: TurnSummary;

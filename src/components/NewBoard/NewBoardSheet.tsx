@@ -13,8 +13,8 @@ import {
 import type { BoardPosition } from '@/domain/board/types';
 import { createNewBoard } from '@/domain/content/newBoard';
 import { createStarterSquad } from '@/domain/content/starterRoster';
-import { openBoard } from '@/hooks/navigation';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { openBoard } from '@/navigation';
 import { useLibraryStore } from '@/store/useLibraryStore';
 
 import { LayoutChooser } from './LayoutChooser';

@@ -11,7 +11,12 @@ export const DIAL_INNER_RADIUS = 60;
 export const DIAL_OUTER_RADIUS = 130;
 
 /** Returns `count` evenly spaced radial lines, the first at `startDeg`. */
-function createSpokePath(count: number, startDeg: number, innerRadius: number, outerRadius: number): string {
+function createRadialLinesPath(
+  count: number,
+  startDeg: number,
+  innerRadius: number,
+  outerRadius: number,
+): string {
   return Array.from({ length: count }, (_, index) => startDeg + (360 * index) / count)
     .map((bearingDeg) =>
       createLinePath(
@@ -32,8 +37,8 @@ export function DialFace({ stepCount, highlightedIndex }: Props): ReactNode {
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${DIAL_SIZE} ${DIAL_SIZE}`}>
-      <Path d={createSpokePath(60, 0, 139, 142)} stroke={COLORS.borderStrong} />
-      <Path d={createSpokePath(12, 0, 138, 146)} stroke={COLORS.textMuted} strokeWidth={1.5} />
+      <Path d={createRadialLinesPath(60, 0, 139, 142)} stroke={COLORS.borderStrong} />
+      <Path d={createRadialLinesPath(12, 0, 138, 146)} stroke={COLORS.textMuted} strokeWidth={1.5} />
       <Circle {...center} r={DIAL_OUTER_RADIUS} fill={COLORS.background} stroke={COLORS.border} />
       <Path
         d={createSectorPath(DIAL_CENTER, DIAL_OUTER_RADIUS + 0.5, highlightedIndex * stepDeg, stepDeg)}
@@ -41,7 +46,7 @@ export function DialFace({ stepCount, highlightedIndex }: Props): ReactNode {
       />
       {stepCount > 1 && (
         <Path
-          d={createSpokePath(stepCount, stepDeg / 2, 0, DIAL_OUTER_RADIUS + 2)}
+          d={createRadialLinesPath(stepCount, stepDeg / 2, 0, DIAL_OUTER_RADIUS + 2)}
           stroke={COLORS.surface}
           strokeWidth={6}
         />

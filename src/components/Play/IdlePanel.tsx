@@ -6,20 +6,20 @@ import { Button } from '@/components/Common/Button';
 import { layout } from '@/components/Common/layoutStyles';
 import { PillButton } from '@/components/Common/PillButton';
 import { DOCK_PANEL_HEIGHT, DockPanel } from '@/components/Workspace/DockPanel';
-import { switchBoardMode } from '@/hooks/navigation';
+import { switchBoardMode } from '@/navigation';
 
 import { getPlayActions } from './playActions';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
 }
 
 /** The dock's first row while nothing is selected. */
-export function IdlePanel({ play }: Props): ReactNode {
+export function IdlePanel({ playState }: Props): ReactNode {
   const { t } = useTranslation();
 
-  if (play.document.units.length === 0) {
+  if (playState.document.units.length === 0) {
     return (
       <DockPanel title={t('play.emptyTitle')} description={t('play.emptyHint')}>
         <Button label={t('play.openDataMode')} variant="accent" onPress={() => switchBoardMode('data')} />
@@ -28,7 +28,7 @@ export function IdlePanel({ play }: Props): ReactNode {
   }
   return (
     <View style={[layout.row, styles.row]}>
-      {getPlayActions(play, t)
+      {getPlayActions(playState, t)
         .filter((action) => action.disabledReason === undefined)
         .map(({ label, icon, onPress }) => (
           <PillButton key={label} label={label} icon={icon} isStretched onPress={onPress} />

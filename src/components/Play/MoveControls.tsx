@@ -15,16 +15,16 @@ import type { PlayState } from './usePlayState';
 const ROW_WIDTH = 320;
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
 }
 
 /** Waypoint and Reset, on either side of the move pad, once the selected unit has moved. */
-export function MoveControls({ play }: Props): ReactNode {
+export function MoveControls({ playState }: Props): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const showToast = useToastStore((state) => state.showToast);
-  if (!play.selectedMove || !play.canHandleUnit) return null;
-  const { unit } = play.selectedMove;
+  if (!playState.selectedMove || !playState.canHandleUnit) return null;
+  const { unit } = playState.selectedMove;
 
   function addWaypoint(): void {
     if (isAtWaypointLimit(unit)) {
@@ -32,7 +32,7 @@ export function MoveControls({ play }: Props): ReactNode {
       return;
     }
     haptics.playFeedback('light');
-    play.applyEdit((document) => pinWaypoint(document, unit.id));
+    playState.applyEdit((document) => pinWaypoint(document, unit.id));
   }
 
   return (
@@ -50,7 +50,7 @@ export function MoveControls({ play }: Props): ReactNode {
           label={t('play.reset')}
           icon="restore"
           isStretched
-          onPress={() => play.applyEdit((document) => resetMove(document, unit.id))}
+          onPress={() => playState.applyEdit((document) => resetMove(document, unit.id))}
         />
       </View>
     </View>

@@ -31,20 +31,20 @@ const ROTATIONS = [
 ] as const;
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
   unit: Unit;
   onClose: () => void;
 }
 
 /** Moves and turns a unit in fixed steps, which also makes moving possible with a screen reader. */
-export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
+export function NudgeSheet({ playState, unit, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { displayUnit, snapStepIn } = usePreferencesStore((state) => state.preferences);
   const stepIn = snapStepIn || DEFAULT_STEP_IN;
   const distance = `${formatLength(stepIn, displayUnit)} ${displayUnit}`;
   const status = [
-    formatUnitPosition(formatUnitName(unit, play.document.units), unit, displayUnit, t),
-    describeUnitStatus(play, unit, displayUnit, t),
+    formatUnitPosition(formatUnitName(unit, playState.document.units), unit, displayUnit, t),
+    describeUnitStatus(playState, unit, displayUnit, t),
   ].join('\n');
   useAnnouncement(joinParts(status, `${unit.facingDeg}°`));
 
@@ -63,7 +63,7 @@ export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
             label={t(`nudge.move.${name}`, { distance })}
             icon={`arrow-${name}`}
             onPress={() =>
-              play.applyEdit((document) =>
+              playState.applyEdit((document) =>
                 moveUnit(document, unit.id, offsetByBearing(unit, bearingDeg, stepIn)),
               )
             }
@@ -75,7 +75,7 @@ export function NudgeSheet({ play, unit, onClose }: Props): ReactNode {
             label={t(`nudge.turn.${name}`)}
             icon={`rotate-${name}`}
             onPress={() =>
-              play.applyEdit((document) => setUnitFacing(document, unit.id, unit.facingDeg + angleDeg))
+              playState.applyEdit((document) => setUnitFacing(document, unit.id, unit.facingDeg + angleDeg))
             }
           />
         ))}

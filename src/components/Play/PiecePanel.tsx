@@ -11,11 +11,11 @@ import { getPieceName, joinParts } from '@/i18n/formatText';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
   piece: TerrainPiece;
 }
 
-export function PiecePanel({ play, piece }: Props): ReactNode {
+export function PiecePanel({ playState, piece }: Props): ReactNode {
   const { t } = useTranslation();
   const description = joinParts(
     piece.destroyed ? t('play.destroyed') : t(`editor.heights.${piece.heightClass}`),
@@ -24,13 +24,13 @@ export function PiecePanel({ play, piece }: Props): ReactNode {
 
   return (
     <DockPanel title={getPieceName(piece, t)} description={description}>
-      {!play.isReadOnly && (
+      {!playState.isReadOnly && (
         <Button
           label={t(piece.destroyed ? 'play.restore' : 'play.destroy')}
           icon={piece.destroyed ? 'backup-restore' : 'bomb'}
           variant="secondary"
           onPress={() =>
-            play.applyEdit((document) => setTerrainDestroyed(document, piece.id, !piece.destroyed))
+            playState.applyEdit((document) => setTerrainDestroyed(document, piece.id, !piece.destroyed))
           }
         />
       )}

@@ -13,20 +13,20 @@ import { UnitPanel } from './UnitPanel';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
 }
 
-function SelectionPanel({ play }: Props): ReactNode {
-  const { selectedUnit } = play.board.scene;
-  if (selectedUnit) return <UnitPanel play={play} unit={selectedUnit} />;
-  return play.selectedPiece ? (
-    <PiecePanel play={play} piece={play.selectedPiece} />
+function SelectionPanel({ playState }: Props): ReactNode {
+  const { selectedUnit } = playState.inspectedBoard.scene;
+  if (selectedUnit) return <UnitPanel playState={playState} unit={selectedUnit} />;
+  return playState.selectedPiece ? (
+    <PiecePanel playState={playState} piece={playState.selectedPiece} />
   ) : (
-    <IdlePanel play={play} />
+    <IdlePanel playState={playState} />
   );
 }
 
-export function PlayDock({ play }: Props): ReactNode {
+export function PlayDock({ playState }: Props): ReactNode {
   const { t } = useTranslation();
   const { preferences, updatePreferences } = usePreferencesStore((state) => state);
   const checkMoveTool: Tool = {
@@ -38,11 +38,16 @@ export function PlayDock({ play }: Props): ReactNode {
 
   return (
     <>
-      <ToolPanel board={play.board}>
-        <SelectionPanel play={play} />
+      <ToolPanel inspectedBoard={playState.inspectedBoard}>
+        <SelectionPanel playState={playState} />
       </ToolPanel>
-      <ToolRow tools={[...getInspectionTools(play.board, ['move', 'sight', 'ruler'], t), checkMoveTool]} />
-      <StepButtons play={play} />
+      <ToolRow
+        tools={[
+          ...getInspectionTools(playState.inspectedBoard, ['move', 'sight', 'ruler'], t),
+          checkMoveTool,
+        ]}
+      />
+      <StepButtons playState={playState} />
     </>
   );
 }

@@ -32,11 +32,11 @@ interface Props {
 export function PlayMode({ editor, view }: Props): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferencesStore((state) => state.preferences);
-  const play = usePlayState(editor);
-  const { board, selectedPiece, sheet, setSheet } = play;
-  const { scene } = board;
+  const playState = usePlayState(editor);
+  const { inspectedBoard, selectedPiece, sheet, setSheet } = playState;
+  const { scene } = inspectedBoard;
   const counters = formatTurnStep(getCurrentTurnStep(editor.document.board), t);
-  const menuItems = [...getPlayActions(play, t), ...getAnalysisMenuItems(board, setSheet, t)];
+  const menuItems = [...getPlayActions(playState, t), ...getAnalysisMenuItems(inspectedBoard, setSheet, t)];
 
   return (
     <BoardLayout
@@ -56,23 +56,28 @@ export function PlayMode({ editor, view }: Props): ReactNode {
           view={view}
           scene={scene}
           preferences={preferences}
-          interaction={createPlayInteraction(play, view, preferences, t)}
+          interaction={createPlayInteraction(playState, view, preferences, t)}
         >
           {selectedPiece && <ShapeOutline geometry={selectedPiece} color={COLORS.primary} />}
-          {scene.selectedUnit && play.canHandleUnit && <FacingHandle unit={scene.selectedUnit} />}
+          {scene.selectedUnit && playState.canHandleUnit && <FacingHandle unit={scene.selectedUnit} />}
         </BoardCanvas>
       }
-      topOverlay={<AnalysisOverlay board={board} onOpenReport={() => setSheet('report')} />}
-      bottomOverlay={<MoveControls play={play} />}
+      topOverlay={<AnalysisOverlay inspectedBoard={inspectedBoard} onOpenReport={() => setSheet('report')} />}
+      bottomOverlay={<MoveControls playState={playState} />}
       toolbar={
-        <BoardToolbar view={view} scene={scene} onPressUnit={board.pressUnit}>
+        <BoardToolbar view={view} scene={scene} onPressUnit={inspectedBoard.pressUnit}>
           <HistoryButtons editor={editor} />
         </BoardToolbar>
       }
     >
-      <PlayDock play={play} />
-      <PlaySheets play={play} />
-      <AnalysisSheets sheet={sheet} board={board} view={view} onClose={() => setSheet(null)} />
+      <PlayDock playState={playState} />
+      <PlaySheets playState={playState} />
+      <AnalysisSheets
+        sheet={sheet}
+        inspectedBoard={inspectedBoard}
+        view={view}
+        onClose={() => setSheet(null)}
+      />
     </BoardLayout>
   );
 }

@@ -13,14 +13,14 @@ import { TimingDialSheet } from './TimingDialSheet';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
 }
 
-export function PlaySheets({ play }: Props): ReactNode {
-  const { document, board, sheet, applyEdit } = play;
-  const { selectedUnit } = board.scene;
+export function PlaySheets({ playState }: Props): ReactNode {
+  const { document, inspectedBoard, sheet, applyEdit } = playState;
+  const { selectedUnit } = inspectedBoard.scene;
   const pilot = selectedUnit && findPilot(document, selectedUnit);
-  const closeSheet = (): void => play.setSheet(null);
+  const closeSheet = (): void => playState.setSheet(null);
 
   /** A selected unit of the same side is the carrier, and the new unit lands beside it. */
   function launchUnit(template: UnitTemplate, side: Side): void {
@@ -28,7 +28,7 @@ export function PlaySheets({ play }: Props): ReactNode {
     const { units } = applyEdit((current, context) =>
       addUnitFromTemplate(current, template, { side, nearPoint }, context),
     );
-    board.updateInspection({ tool: 'move', selectedId: units[units.length - 1].id });
+    inspectedBoard.updateInspection({ tool: 'move', selectedId: units[units.length - 1].id });
     closeSheet();
   }
 
@@ -42,9 +42,9 @@ export function PlaySheets({ play }: Props): ReactNode {
       />
     );
   if (sheet === 'nudge' && selectedUnit)
-    return <NudgeSheet play={play} unit={selectedUnit} onClose={closeSheet} />;
+    return <NudgeSheet playState={playState} unit={selectedUnit} onClose={closeSheet} />;
   if (sheet === 'dial' && pilot)
-    return <TimingDialSheet play={play} unit={selectedUnit} pilot={pilot} onClose={closeSheet} />;
+    return <TimingDialSheet playState={playState} unit={selectedUnit} pilot={pilot} onClose={closeSheet} />;
   if (sheet !== 'note') return null;
   return (
     <NoteSheet

@@ -13,22 +13,22 @@ import { useServices } from '@/services/ServicesContext';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
 }
 
-export function StepButtons({ play }: Props): ReactNode {
+export function StepButtons({ playState }: Props): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { board, isReadOnly } = play;
+  const { inspectedBoard, isReadOnly } = playState;
   const endTurnReason = isReadOnly ? t('play.gameOver') : undefined;
-  const endStepReason = canEndStep(play.document) ? undefined : (endTurnReason ?? t('play.lastStep'));
+  const endStepReason = canEndStep(playState.document) ? undefined : (endTurnReason ?? t('play.lastStep'));
 
   function recordStep(edit: DocumentEdit): void {
     haptics.playFeedback('medium');
-    const document = play.applyEdit(edit);
+    const document = playState.applyEdit(edit);
     AccessibilityInfo.announceForAccessibility(formatTurnStep(getCurrentTurnStep(document.board), t));
     // The threat map belongs to the selected unit, so that selection outlasts the step.
-    if (!board.inspection.isThreatShown) board.updateInspection({ selectedId: null });
+    if (!inspectedBoard.inspection.isThreatShown) inspectedBoard.updateInspection({ selectedId: null });
   }
 
   return (

@@ -17,13 +17,13 @@ import { TimingDial } from './TimingDial';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
   unit: Unit;
   pilot: Pilot;
   onClose: () => void;
 }
 
-export function TimingDialSheet({ play, unit, pilot, onClose }: Props): ReactNode {
+export function TimingDialSheet({ playState, unit, pilot, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -37,12 +37,12 @@ export function TimingDialSheet({ play, unit, pilot, onClose }: Props): ReactNod
         <TimingDial
           steps={pilot.dialSteps}
           currentIndex={pilot.currentDialIndex}
-          onChange={(index) => play.applyEdit((document) => setDialIndex(document, pilot.id, index))}
+          onChange={(index) => playState.applyEdit((document) => setDialIndex(document, pilot.id, index))}
         >
-          <UnitGlyph unit={unit} badge={getUnitBadge(unit, play.document.units)} size={88} />
+          <UnitGlyph unit={unit} badge={getUnitBadge(unit, playState.document.units)} size={88} />
         </TimingDial>
         <AppText variant="caption" style={layout.centeredText}>
-          {t('dial.hint', getCurrentTurnStep(play.document.board))}
+          {t('dial.hint', getCurrentTurnStep(playState.document.board))}
         </AppText>
       </View>
     </Sheet>

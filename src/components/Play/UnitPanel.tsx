@@ -16,19 +16,21 @@ import { describeUnitStatus } from './describeUnitStatus';
 import type { PlayState } from './usePlayState';
 
 interface Props {
-  play: PlayState;
+  playState: PlayState;
   unit: Unit;
 }
 
-export function UnitPanel({ play, unit }: Props): ReactNode {
+export function UnitPanel({ playState, unit }: Props): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const status = describeUnitStatus(play, unit, useDisplayUnit(), t);
-  const badge = <StatusChip label={getUnitBadge(unit, play.document.units)} color={SIDE_COLORS[unit.side]} />;
+  const status = describeUnitStatus(playState, unit, useDisplayUnit(), t);
+  const badge = (
+    <StatusChip label={getUnitBadge(unit, playState.document.units)} color={SIDE_COLORS[unit.side]} />
+  );
 
   function toggleDestroyed(): void {
     haptics.playFeedback(unit.destroyed ? 'success' : 'warning');
-    play.applyEdit((document) => setUnitDestroyed(document, unit.id, !unit.destroyed));
+    playState.applyEdit((document) => setUnitDestroyed(document, unit.id, !unit.destroyed));
   }
 
   const actions = unit.destroyed ? (
@@ -42,14 +44,19 @@ export function UnitPanel({ play, unit }: Props): ReactNode {
         onPress={toggleDestroyed}
       />
       {unit.pilotId !== null && (
-        <Button label={t('play.plan')} icon="knob" variant="accent" onPress={() => play.setSheet('dial')} />
+        <Button
+          label={t('play.plan')}
+          icon="knob"
+          variant="accent"
+          onPress={() => playState.setSheet('dial')}
+        />
       )}
     </>
   );
 
   return (
     <DockPanel title={unit.name} badge={badge} description={status}>
-      {!play.isReadOnly && actions}
+      {!playState.isReadOnly && actions}
     </DockPanel>
   );
 }

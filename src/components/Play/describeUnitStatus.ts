@@ -13,29 +13,31 @@ import type { PlayState } from './usePlayState';
 function describeMove(
   { document, selectedMove }: PlayState,
   selectedUnit: Unit,
-  unit: DisplayUnit,
+  displayUnit: DisplayUnit,
   t: TFunction,
 ): string {
-  const limit = formatLength(selectedUnit.moveIn, unit);
+  const limit = formatLength(selectedUnit.moveIn, displayUnit);
   if (selectedMove)
     return t('play.moved', {
-      distance: formatDistance(selectedMove.distanceIn, unit, [selectedUnit.moveIn]),
+      distance: formatDistance(selectedMove.distanceIn, displayUnit, [selectedUnit.moveIn]),
       limit,
-      unit,
+      unit: displayUnit,
     });
-  return getPinnedPath(document, selectedUnit) ? t('units.moveValue', { limit, unit }) : t('play.placing');
+  return getPinnedPath(document, selectedUnit)
+    ? t('units.moveValue', { limit, unit: displayUnit })
+    : t('play.placing');
 }
 
 export function describeUnitStatus(
-  play: PlayState,
+  playState: PlayState,
   selectedUnit: Unit,
   displayUnit: DisplayUnit,
   t: TFunction,
 ): string {
   if (selectedUnit.destroyed) return t('play.destroyed');
-  const { units } = play.document;
+  const { units } = playState.document;
   return joinParts(
-    describeMove(play, selectedUnit, displayUnit, t),
+    describeMove(playState, selectedUnit, displayUnit, t),
     isOverlapping(selectedUnit, units)
       ? t('play.overlapping')
       : t('play.inRangeCount', { enemyCount: getEnemiesInRange(selectedUnit, units).length }),

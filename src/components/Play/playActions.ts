@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { MenuItem } from '@/components/Common/MenuSheet';
-import { openPlayback } from '@/hooks/navigation';
+import { openPlayback } from '@/navigation';
 
 import type { PlayState } from './usePlayState';
 

@@ -20,12 +20,12 @@ import type { PlayState } from './usePlayState';
 /** Returns the drag of `unit` with its ghost, path and live distance. */
 function createMoveDrag(
   unit: Unit,
-  { document, board, applyEdit }: PlayState,
+  { document, inspectedBoard, applyEdit }: PlayState,
   preferences: Preferences,
 ): BoardDrag {
   const drag = {
     ...createUnitDrag(unit, document.board, preferences.snapStepIn, applyEdit),
-    onStart: () => board.updateInspection({ selectedId: unit.id }),
+    onStart: () => inspectedBoard.updateInspection({ selectedId: unit.id }),
   };
   const pinnedPath = getPinnedPath(document, unit);
   if (!pinnedPath) return drag;
@@ -49,27 +49,27 @@ function createMoveDrag(
 }
 
 export function createPlayInteraction(
-  play: PlayState,
+  playState: PlayState,
   view: BoardView,
   preferences: Preferences,
   t: TFunction,
 ): BoardInteraction {
-  const { selectedUnit } = play.board.scene;
-  const interaction = createInspectionInteraction(play.board, view, preferences, (unit) =>
-    play.isReadOnly ? null : createMoveDrag(unit, play, preferences),
+  const { selectedUnit } = playState.inspectedBoard.scene;
+  const interaction = createInspectionInteraction(playState.inspectedBoard, view, preferences, (unit) =>
+    playState.isReadOnly ? null : createMoveDrag(unit, playState, preferences),
   );
-  if (!selectedUnit || !play.canHandleUnit) return interaction;
+  if (!selectedUnit || !playState.canHandleUnit) return interaction;
 
   return {
     ...interaction,
     resolveDrag: (point) =>
-      isOnFacingHandle(point, selectedUnit, play.document.units, view)
-        ? createFacingDrag(selectedUnit, view, preferences.snapStepIn, play.applyEdit)
+      isOnFacingHandle(point, selectedUnit, playState.document.units, view)
+        ? createFacingDrag(selectedUnit, view, preferences.snapStepIn, playState.applyEdit)
         : interaction.resolveDrag(point),
     movePad: {
       label: t('play.moveUnit', { name: selectedUnit.name }),
-      createDrag: () => createMoveDrag(selectedUnit, play, preferences),
-      onPress: () => play.setSheet('nudge'),
+      createDrag: () => createMoveDrag(selectedUnit, playState, preferences),
+      onPress: () => playState.setSheet('nudge'),
     },
   };
 }

@@ -15,7 +15,7 @@ type PlaySheetName = AnalysisSheetName | 'addUnit' | 'note' | 'dial' | 'nudge';
 
 export interface PlayState {
   document: BoardDocument;
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   selectedPiece: TerrainPiece | undefined;
   selectedMove: UnitMove | undefined;
   /** True once the last turn is closed. */
@@ -30,19 +30,19 @@ export interface PlayState {
 export function usePlayState(editor: DocumentEditor): PlayState {
   const { document } = editor;
   const moves = getOpenMoves(document);
-  const board = useInspectedBoard(
+  const inspectedBoard = useInspectedBoard(
     document,
     moves,
     getShownTurnStep(document),
     getComparisonTurnStep(document),
   );
   const [sheet, setSheet] = useState<PlaySheetName | null>(null);
-  const { selectedId, tool } = board.inspection;
+  const { selectedId, tool } = inspectedBoard.inspection;
   const isReadOnly = isGameOver(document);
 
   return {
     document,
-    board,
+    inspectedBoard,
     selectedPiece: findById(document.terrain, selectedId),
     selectedMove: moves.find((move) => move.unit.id === selectedId),
     isReadOnly,

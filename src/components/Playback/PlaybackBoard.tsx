@@ -13,9 +13,9 @@ import {
   getAnalysisMenuItems,
   type AnalysisSheetName,
 } from '@/components/Inspection/AnalysisSheets';
-import { BoardCaption } from '@/components/Inspection/BoardCaption';
 import { createInspectionInteraction } from '@/components/Inspection/inspectionInteraction';
 import { getInspectionTools } from '@/components/Inspection/inspectionTools';
+import { BoardCaption } from '@/components/Workspace/BoardCaption';
 import { BoardHeader } from '@/components/Workspace/BoardHeader';
 import { BoardLayout } from '@/components/Workspace/BoardLayout';
 import { BoardToolbar } from '@/components/Workspace/BoardToolbar';
@@ -43,10 +43,10 @@ export function PlaybackBoard({ editor, initialIndex }: Props): ReactNode {
   const { document } = editor;
   const preferences = usePreferencesStore((state) => state.preferences);
   const view = useBoardView(document.board);
-  const { playback, step, glide } = usePlayback(document, initialIndex);
+  const { playback, step, moveAnimation } = usePlayback(document, initialIndex);
   const { snapshotIndex } = playback;
   const snapshot = document.snapshots[snapshotIndex];
-  const board = useInspectedBoard(step.position, step.moves, snapshot);
+  const inspectedBoard = useInspectedBoard(step.position, step.moves, snapshot);
   const branchAt = useBranching(document);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -61,7 +61,7 @@ export function PlaybackBoard({ editor, initialIndex }: Props): ReactNode {
     branchAt(snapshotIndex);
   }
 
-  const interaction = createInspectionInteraction(board, view, preferences, (unit) => ({
+  const interaction = createInspectionInteraction(inspectedBoard, view, preferences, (unit) => ({
     origin: unit,
     constraint: UNCONSTRAINED,
     onDrop: () => openSheet('branchOffer'),
@@ -75,8 +75,8 @@ export function PlaybackBoard({ editor, initialIndex }: Props): ReactNode {
         <BoardHeader
           title={document.board.name}
           counters={formatTurnStep(snapshot, t)}
-          exportView={{ scene: board.scene, visibleArea: view.visibleArea, snapshotIndex }}
-          leadingItems={getAnalysisMenuItems(board, openSheet, t)}
+          exportView={{ scene: inspectedBoard.scene, visibleArea: view.visibleArea, snapshotIndex }}
+          leadingItems={getAnalysisMenuItems(inspectedBoard, openSheet, t)}
         >
           <StatusChip label={t('playback.readOnly')} />
         </BoardHeader>
@@ -84,17 +84,19 @@ export function PlaybackBoard({ editor, initialIndex }: Props): ReactNode {
       canvas={
         <BoardCanvas
           view={view}
-          scene={board.scene}
+          scene={inspectedBoard.scene}
           preferences={preferences}
-          glide={glide}
+          moveAnimation={moveAnimation}
           interaction={interaction}
         />
       }
-      topOverlay={<AnalysisOverlay board={board} onOpenReport={() => openSheet('report')} />}
+      topOverlay={
+        <AnalysisOverlay inspectedBoard={inspectedBoard} onOpenReport={() => openSheet('report')} />
+      }
       bottomOverlay={<BoardCaption text={describeStep(step, snapshotIndex, preferences.displayUnit, t)} />}
       toolbar={
-        <BoardToolbar view={view} scene={board.scene} onPressUnit={board.pressUnit}>
-          {getInspectionTools(board, ['sight'], t).map((tool) => (
+        <BoardToolbar view={view} scene={inspectedBoard.scene} onPressUnit={inspectedBoard.pressUnit}>
+          {getInspectionTools(inspectedBoard, ['sight'], t).map((tool) => (
             <IconButton key={tool.label} {...tool} />
           ))}
         </BoardToolbar>
@@ -103,11 +105,11 @@ export function PlaybackBoard({ editor, initialIndex }: Props): ReactNode {
       <PlaybackDock
         document={document}
         playback={playback}
-        board={board}
+        inspectedBoard={inspectedBoard}
         onEditNote={() => openSheet('note')}
         onBranch={createBranch}
       />
-      <AnalysisSheets sheet={sheet} board={board} view={view} onClose={closeSheet} />
+      <AnalysisSheets sheet={sheet} inspectedBoard={inspectedBoard} view={view} onClose={closeSheet} />
       {sheet === 'note' && (
         <NoteSheet
           turnStep={snapshot}

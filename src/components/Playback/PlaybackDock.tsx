@@ -26,12 +26,12 @@ export function usePlaybackDockHeight(): number {
 interface Props {
   document: BoardDocument;
   playback: PlaybackState;
-  board: InspectedBoard;
+  inspectedBoard: InspectedBoard;
   onEditNote: () => void;
   onBranch: () => void;
 }
 
-export function PlaybackDock({ document, playback, board, onEditNote, onBranch }: Props): ReactNode {
+export function PlaybackDock({ document, playback, inspectedBoard, onEditNote, onBranch }: Props): ReactNode {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const { snapshots } = document;
@@ -42,7 +42,7 @@ export function PlaybackDock({ document, playback, board, onEditNote, onBranch }
     <>
       <View style={[layout.row, styles.noteRow]}>
         <View style={layout.fill}>
-          <ToolPanel board={board}>
+          <ToolPanel inspectedBoard={inspectedBoard}>
             <NoteButton note={snapshot.note} onPress={onEditNote} />
           </ToolPanel>
         </View>

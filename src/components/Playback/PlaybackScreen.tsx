@@ -6,8 +6,8 @@ import { Button } from '@/components/Common/Button';
 import { EmptyState } from '@/components/Common/EmptyState';
 import { Screen } from '@/components/Common/Screen';
 import { ScreenHeader } from '@/components/Common/ScreenHeader';
-import { navigateBack } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
+import { navigateBack } from '@/navigation';
 
 import { PlaybackBoard } from './PlaybackBoard';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import type { Glide } from '@/components/Board/layers/GlidingView';
+import type { MoveAnimation } from '@/components/Board/layers/PathAnimationView';
 import { MOTION_MS } from '@/constants/designTokens';
 import type { BoardDocument } from '@/domain/board/types';
 import { getRecordedStep, getTransitionPaths, type RecordedStep } from '@/domain/timeline/stepChanges';
@@ -10,13 +10,13 @@ import { useStableValue } from '@/hooks/useStableValue';
 import { usePlaybackStore, type PlaybackState } from '@/store/usePlaybackStore';
 
 const STEP_INTERVAL_MS = 1000;
-/** The share of each step's interval that units spend gliding. */
-const GLIDE_FRACTION = 0.6;
+/** The share of each step's interval that the move animation takes. */
+const ANIMATION_FRACTION = 0.6;
 
 interface Playback {
   playback: PlaybackState;
   step: RecordedStep;
-  glide: Glide;
+  moveAnimation: MoveAnimation;
 }
 
 /** Runs the timeline of `document`. Play stops when the app or the screen leaves the foreground. */
@@ -44,9 +44,9 @@ export function usePlayback(document: BoardDocument, initialIndex: number): Play
   return {
     playback,
     step: { ...step, position: { ...step.position, terrain } },
-    glide: {
+    moveAnimation: {
       key: snapshotIndex,
-      durationMs: isPlaying ? intervalMs * GLIDE_FRACTION : MOTION_MS.normal,
+      durationMs: isPlaying ? intervalMs * ANIMATION_FRACTION : MOTION_MS.normal,
       pathsByUnitId: getTransitionPaths(document, previousIndex, snapshotIndex),
     },
   };

@@ -14,9 +14,9 @@ import type { BoardDocument } from '@/domain/board/types';
 import { getShownTurnStep } from '@/domain/timeline/recordStep';
 import { getCurrentTurnStep, type TurnStep } from '@/domain/timeline/turnStep';
 import { createPlainScene } from '@/domain/view/scene';
-import { navigateBack } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
 import { formatTurnStep, joinParts } from '@/i18n/formatText';
+import { navigateBack } from '@/navigation';
 import { useExportStore } from '@/store/useExportStore';
 
 import { ImageExportSheet } from './ImageExportSheet';

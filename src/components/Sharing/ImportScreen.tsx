@@ -13,10 +13,10 @@ import { Screen } from '@/components/Common/Screen';
 import { ScreenFooter } from '@/components/Common/ScreenFooter';
 import { ScreenHeader } from '@/components/Common/ScreenHeader';
 import { copyDocument } from '@/domain/board/documentCopies';
-import { navigateBack, openRecord, returnToTabs } from '@/hooks/navigation';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { useOnceGuard } from '@/hooks/useOnceGuard';
 import { describeDecodeError } from '@/i18n/describeDecodeError';
+import { navigateBack, openRecord, returnToTabs } from '@/navigation';
 import { useServices } from '@/services/ServicesContext';
 import { useLibraryStore } from '@/store/useLibraryStore';
 

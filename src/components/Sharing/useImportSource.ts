@@ -19,7 +19,7 @@ export interface ImportSource {
   result: DecodeResult | null;
 }
 
-interface ImportInput {
+interface ImportSourceState {
   source: ImportSource;
   runningTask: 'paste' | 'file' | null;
   setText: (text: string) => void;
@@ -43,7 +43,7 @@ async function readFile(file: PickedFile): Promise<ImportSource> {
   return { text: file.name, isEditable: false, result };
 }
 
-export function useImportSource(): ImportInput {
+export function useImportSource(): ImportSourceState {
   const { t } = useTranslation();
   const { clipboard, filePicker } = useServices();
   const showToast = useToastStore((state) => state.showToast);

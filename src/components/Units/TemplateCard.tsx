@@ -24,10 +24,10 @@ interface Props {
 
 export function TemplateCard({ template, side = 'A', ...rowProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const unit = useDisplayUnit();
+  const displayUnit = useDisplayUnit();
   const description = joinParts(
     t(`units.types.${template.type}`),
-    t('units.moveValue', { limit: formatLength(template.moveIn, unit), unit }),
+    t('units.moveValue', { limit: formatLength(template.moveIn, displayUnit), unit: displayUnit }),
   );
   const glyph = (
     <View style={styles.glyph}>

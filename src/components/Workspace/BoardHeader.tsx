@@ -7,7 +7,7 @@ import { IconButton } from '@/components/Common/IconButton';
 import { layout } from '@/components/Common/layoutStyles';
 import { MenuSheet, type MenuItem } from '@/components/Common/MenuSheet';
 import { HEADER_HEIGHT } from '@/components/Common/ScreenHeader';
-import { navigateBack, openExport } from '@/hooks/navigation';
+import { navigateBack, openExport } from '@/navigation';
 import { useExportStore, type ExportView } from '@/store/useExportStore';
 
 interface Props {

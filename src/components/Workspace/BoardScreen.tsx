@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useBoardView } from '@/components/Board/useBoardView';
 import { DataMode } from '@/components/Editor/DataMode';
 import { PlayMode } from '@/components/Play/PlayMode';
-import type { BoardMode } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
+import type { BoardMode } from '@/navigation';
 
 interface Props {
   editor: DocumentEditor;

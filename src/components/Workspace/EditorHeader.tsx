@@ -6,8 +6,8 @@ import type { MenuItem } from '@/components/Common/MenuSheet';
 import { SegmentedControl, type ChoiceOption } from '@/components/Common/SegmentedControl';
 import { SaveMatchLogSheet } from '@/components/MatchLog/SaveMatchLogSheet';
 import type { BoardScene } from '@/domain/view/scene';
-import { switchBoardMode, type BoardMode } from '@/hooks/navigation';
 import type { DocumentEditor } from '@/hooks/useDocumentEditor';
+import { switchBoardMode, type BoardMode } from '@/navigation';
 
 import { BoardHeader } from './BoardHeader';
 import { BoardSettingsSheet } from './BoardSettingsSheet';

@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { UnitGlyph } from '@/components/Board/UnitGlyph';
-import { useLatestCallback } from '@/components/Board/useLatestCallback';
 import { Touchable } from '@/components/Common/Touchable';
 import { COLORS, RADII, SIZES } from '@/constants/designTokens';
 import { getSideUnits } from '@/domain/board/addUnits';
 import { getById } from '@/domain/board/lookup';
 import { SIDES, type BoardPosition, type Unit } from '@/domain/board/types';
 import { getUnitBadge } from '@/domain/board/unitBadges';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 
 const FADE_WIDTH = 36;
 

@@ -7,41 +7,41 @@ const UNITS_PER_INCH: Record<DisplayUnit, number> = { in: 1, cm: 2.54 };
 const STORED_DECIMAL_COUNTS: Record<DisplayUnit, number> = { in: 3, cm: 2 };
 const MAX_DECIMAL_COUNT = 6;
 
-function toDisplayLength(lengthIn: number, unit: DisplayUnit): number {
-  return lengthIn * UNITS_PER_INCH[unit];
+function toDisplayLength(lengthIn: number, displayUnit: DisplayUnit): number {
+  return lengthIn * UNITS_PER_INCH[displayUnit];
 }
 
-export function toStoredLength(displayLength: number, unit: DisplayUnit): number {
-  return roundStored(displayLength / UNITS_PER_INCH[unit]);
+export function toStoredLength(displayLength: number, displayUnit: DisplayUnit): number {
+  return roundStored(displayLength / UNITS_PER_INCH[displayUnit]);
 }
 
 /** Formats a stored value, such as a range limit, without trailing zeros or a unit. */
 export function formatLength(
   lengthIn: number,
-  unit: DisplayUnit,
-  decimalCount = STORED_DECIMAL_COUNTS[unit],
+  displayUnit: DisplayUnit,
+  decimalCount = STORED_DECIMAL_COUNTS[displayUnit],
 ): string {
-  return String(Number(toDisplayLength(lengthIn, unit).toFixed(decimalCount)));
+  return String(Number(toDisplayLength(lengthIn, displayUnit).toFixed(decimalCount)));
 }
 
 /** Formats `limit` so that typing either shown value is accepted, which plain rounding does not guarantee. */
-export function formatLengthLimit(limit: Limit, unit: DisplayUnit): { min: string; max: string } {
-  const lastDigitIn = 10 ** -STORED_DECIMAL_COUNTS[unit] / UNITS_PER_INCH[unit];
+export function formatLengthLimit(limit: Limit, displayUnit: DisplayUnit): { min: string; max: string } {
+  const lastDigitIn = 10 ** -STORED_DECIMAL_COUNTS[displayUnit] / UNITS_PER_INCH[displayUnit];
   const retypeLength = (lengthIn: number): number =>
-    toStoredLength(Number(formatLength(lengthIn, unit)), unit);
+    toStoredLength(Number(formatLength(lengthIn, displayUnit)), displayUnit);
   return {
-    min: formatLength(retypeLength(limit.min) < limit.min ? limit.min + lastDigitIn : limit.min, unit),
-    max: formatLength(retypeLength(limit.max) > limit.max ? limit.max - lastDigitIn : limit.max, unit),
+    min: formatLength(retypeLength(limit.min) < limit.min ? limit.min + lastDigitIn : limit.min, displayUnit),
+    max: formatLength(retypeLength(limit.max) > limit.max ? limit.max - lastDigitIn : limit.max, displayUnit),
   };
 }
 
 /** Returns the fewest decimals at which `distanceIn` does not read as one of the `limitsIn` that it differs from. */
-function getDistinctDecimalCount(distanceIn: number, unit: DisplayUnit, limitsIn: number[]): number {
+function getDistinctDecimalCount(distanceIn: number, displayUnit: DisplayUnit, limitsIn: number[]): number {
   const otherLimitsIn = limitsIn.filter((limitIn) => Math.abs(limitIn - distanceIn) > TOLERANCE_IN);
   for (let decimalCount = 1; decimalCount < MAX_DECIMAL_COUNT; decimalCount += 1) {
-    const shownValue = Number(formatLength(distanceIn, unit, decimalCount));
+    const shownValue = Number(formatLength(distanceIn, displayUnit, decimalCount));
     const isConsistent = otherLimitsIn.every((limitIn) => {
-      const shownLimit = Number(formatLength(limitIn, unit, decimalCount));
+      const shownLimit = Number(formatLength(limitIn, displayUnit, decimalCount));
       return Math.sign(shownValue - shownLimit) === Math.sign(distanceIn - limitIn);
     });
     if (isConsistent) return decimalCount;
@@ -50,9 +50,15 @@ function getDistinctDecimalCount(distanceIn: number, unit: DisplayUnit, limitsIn
 }
 
 /** Formats a measured distance to one decimal, or to more where that would contradict a check against `limitsIn`. */
-export function formatDistance(distanceIn: number, unit: DisplayUnit, limitsIn: number[] = []): string {
+export function formatDistance(
+  distanceIn: number,
+  displayUnit: DisplayUnit,
+  limitsIn: number[] = [],
+): string {
   const equalLimitIn = limitsIn.find((limitIn) => Math.abs(limitIn - distanceIn) <= TOLERANCE_IN);
-  const limitText = equalLimitIn === undefined ? '' : formatLength(equalLimitIn, unit);
+  const limitText = equalLimitIn === undefined ? '' : formatLength(equalLimitIn, displayUnit);
   if (limitText.includes('.')) return limitText;
-  return toDisplayLength(distanceIn, unit).toFixed(getDistinctDecimalCount(distanceIn, unit, limitsIn));
+  return toDisplayLength(distanceIn, displayUnit).toFixed(
+    getDistinctDecimalCount(distanceIn, displayUnit, limitsIn),
+  );
 }

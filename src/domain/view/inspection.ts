@@ -96,7 +96,7 @@ export function tapUnit(inspection: Inspection, unit: Unit, units: Unit[]): Insp
 }
 
 /** Applies a tap at `point` that hit no unit. `pieceId` is the terrain piece there, if any. */
-export function tapGround(inspection: Inspection, point: Point, pieceId: string | null): Inspection {
+export function tapBackground(inspection: Inspection, point: Point, pieceId: string | null): Inspection {
   if (inspection.tool === 'ruler') return addRulerEnd(inspection, { point, unitId: null });
   return {
     ...inspection,

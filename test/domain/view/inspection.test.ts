@@ -4,7 +4,7 @@ import {
   closeTool,
   focusUnit,
   INITIAL_INSPECTION,
-  tapGround,
+  tapBackground,
   tapUnit,
   toggleThreatMap,
   type BoardTool,
@@ -28,7 +28,7 @@ describe('the Move tool', () => {
   });
 
   it('selects a tapped piece', () => {
-    expect(tapGround(tapUnits('move', lancer), POINT, 'wall').selectedId).toBe('wall');
+    expect(tapBackground(tapUnits('move', lancer), POINT, 'wall').selectedId).toBe('wall');
   });
 
   it('keeps a finished sight line', () => {
@@ -64,7 +64,7 @@ describe('the sight tool', () => {
 
 describe('the ruler', () => {
   it('joins a base and a point', () => {
-    expect(tapGround(tapUnits('ruler', lancer), POINT, null).rulerEnds).toMatchObject([
+    expect(tapBackground(tapUnits('ruler', lancer), POINT, null).rulerEnds).toMatchObject([
       { unitId: 'lancer' },
       { point: POINT },
     ]);

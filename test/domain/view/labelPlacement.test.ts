@@ -53,6 +53,12 @@ describe('placeDragLabel', () => {
 });
 
 describe('placeLabels', () => {
+  it('keeps a required label that has no room', () => {
+    const request = { size: { width: 40, height: 20 }, candidates: [{ x: 100, y: 100 }], isRequired: true };
+
+    expect(placeLabels([request, request], [], { width: 200, height: 200 })[1]).toEqual({ x: 100, y: 100 });
+  });
+
   const candidates = [
     { x: 100, y: 100 },
     { x: 200, y: 200 },

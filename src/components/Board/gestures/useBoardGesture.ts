@@ -43,8 +43,8 @@ function getTouchPair({ allTouches }: GestureTouchEvent): TouchPair | null {
   return allTouches.length === 2 ? [allTouches[0], allTouches[1]] : null;
 }
 
-/** Returns the finger's travel in inches. `translationX` and `translationY` would omit the drag threshold. */
-function getTravel(start: ScreenPoint, current: ScreenPoint, camera: Camera): Point {
+/** Returns the finger's translation in inches. `translationX` and `translationY` would omit the drag threshold. */
+function getTranslation(start: ScreenPoint, current: ScreenPoint, camera: Camera): Point {
   'worklet';
   return subtractPoints(toBoardPoint(current, camera), toBoardPoint(start, camera));
 }
@@ -95,7 +95,7 @@ function createBoardGesture(
       if (target.kind === 'camera') {
         liveCamera.set(panCamera(startCamera, subtractPoints({ x, y }, start), board, viewport));
       } else if (target.kind === 'drag') {
-        const point = getDragPoint(target, getTravel(start, { x, y }, startCamera));
+        const point = getDragPoint(target, getTranslation(start, { x, y }, startCamera));
         dragPoint.set(point);
         labelAnchor.set(target.isIndirect ? toScreenPoint(point, startCamera) : { x, y });
         scheduleOnRN(handleMove, point);
@@ -106,7 +106,7 @@ function createBoardGesture(
       const state = gestureState.get();
       gestureState.set({ kind: 'idle' });
       if (state.kind === 'moving' && hasSucceeded)
-        scheduleOnRN(handleDrop, getTravel(state.start, { x, y }, state.startCamera));
+        scheduleOnRN(handleDrop, getTranslation(state.start, { x, y }, state.startCamera));
       else scheduleOnRN(handleCancel);
 
       const hasPanned = state.kind === 'moving' && pressTarget.get().kind === 'camera';
@@ -130,7 +130,7 @@ function createBoardGesture(
   return Gesture.Race(pan, tap);
 }
 
-/** Recognizes tap, drag, pan and pinch on the UI thread. React hears of the camera only on release. */
+/** Recognizes tap, drag, pan and pinch on the UI thread. `onCameraChange` is called only on release. */
 export function useBoardGesture(options: Options): ComposedGesture {
   const gestureState = useSharedValue<GestureState>({ kind: 'idle' });
   return useMemo(() => createBoardGesture(options, gestureState), [options, gestureState]);

@@ -5,11 +5,11 @@ import type { Size } from '@/domain/geometry/bounds';
 import { addPoints, isSamePoint, toPoint, type Point } from '@/domain/geometry/point';
 import { constrainPoint } from '@/domain/geometry/snapping';
 import type { ScreenPoint } from '@/domain/view/camera';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useServices } from '@/services/ServicesContext';
 
 import { NO_DRAG, type BoardDrag, type DragController } from './DragContext';
 import { isOnMovePad, type MovePadProps } from './MovePad';
-import { useLatestCallback } from '../useLatestCallback';
 
 type DragMotion = Pick<BoardDrag, 'origin' | 'constraint'>;
 
@@ -29,14 +29,14 @@ export interface PressHandlers {
   pressTarget: SharedValue<PressTarget>;
   handlePress: (screenPoint: ScreenPoint, boardPoint: Point) => void;
   handleMove: (point: Point) => void;
-  handleDrop: (travel: Point) => void;
+  handleDrop: (translationIn: Point) => void;
   handleCancel: () => void;
   handleTap: (screenPoint: ScreenPoint, boardPoint: Point) => void;
 }
 
-export function getDragPoint({ origin, constraint }: DragMotion, travel: Point): Point {
+export function getDragPoint({ origin, constraint }: DragMotion, translationIn: Point): Point {
   'worklet';
-  return constrainPoint(addPoints(origin, travel), constraint);
+  return constrainPoint(addPoints(origin, translationIn), constraint);
 }
 
 /** The JavaScript side of the board's gestures. It decides the drop, so a slow frame cannot lose a move. */
@@ -72,10 +72,10 @@ export function usePressHandlers(
     store.setState({ point });
   }
 
-  function handleDrop(travel: Point): void {
+  function handleDrop(translationIn: Point): void {
     const { drag } = store.getState();
     if (!drag) return;
-    const point = getDragPoint(drag, travel);
+    const point = getDragPoint(drag, translationIn);
     handleMove(point);
     store.setState(NO_DRAG);
     haptics.playFeedback('medium');

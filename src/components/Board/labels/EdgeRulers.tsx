@@ -10,23 +10,24 @@ import { getViewportBounds, toScreenPoint } from '@/domain/view/camera';
 import { BoardText } from './BoardText';
 import { useProjection } from '../ProjectionContext';
 
-/** Room that the figures need above and left of the board. */
+/** Room that the tick labels need above and left of the board. */
 export const RULER_SIZE_PT = 24;
 
 const MIN_TICK_SPACING_PT = 40;
 const TICK_STEPS: Record<DisplayUnit, number[]> = { in: [1, 3, 6, 12, 24], cm: [1, 2, 5, 10, 20, 50] };
 
 /** Returns the smallest round number of display units that spans `MIN_TICK_SPACING_PT` at `scale`. */
-export function getTickStep(scale: number, unit: DisplayUnit): number {
-  const steps = TICK_STEPS[unit];
+export function getTickStep(scale: number, displayUnit: DisplayUnit): number {
+  const steps = TICK_STEPS[displayUnit];
   return (
-    steps.find((step) => toStoredLength(step, unit) * scale >= MIN_TICK_SPACING_PT) ?? steps[steps.length - 1]
+    steps.find((step) => toStoredLength(step, displayUnit) * scale >= MIN_TICK_SPACING_PT) ??
+    steps[steps.length - 1]
   );
 }
 
-function listTicks(lengthIn: number, step: number, unit: DisplayUnit): number[] {
+function listTicks(lengthIn: number, step: number, displayUnit: DisplayUnit): number[] {
   const ticks = [];
-  for (let tick = step; toStoredLength(tick, unit) < lengthIn; tick += step) ticks.push(tick);
+  for (let tick = step; toStoredLength(tick, displayUnit) < lengthIn; tick += step) ticks.push(tick);
   return ticks;
 }
 
@@ -34,7 +35,7 @@ interface Props extends BoardSize {
   displayUnit: DisplayUnit;
 }
 
-/** Figures along the top and left edges. They stay at the viewport's edge when the board's is out of view. */
+/** Tick labels along the top and left edges. They stay at the viewport's edge when the board's is out of view. */
 export function EdgeRulers({ widthIn, heightIn, displayUnit }: Props): ReactNode {
   const { camera, viewport } = useProjection();
   const step = getTickStep(camera.scale, displayUnit);
@@ -46,7 +47,7 @@ export function EdgeRulers({ widthIn, heightIn, displayUnit }: Props): ReactNode
     return toScreenPoint({ x: offsetIn, y: offsetIn }, camera);
   }
 
-  const figures = [
+  const tickLabels = [
     { tick: displayUnit, center: { x: camera.offsetX - 12, y: camera.offsetY - 10 } },
     ...listTicks(widthIn, step, displayUnit).map((tick) => ({
       tick,
@@ -57,7 +58,7 @@ export function EdgeRulers({ widthIn, heightIn, displayUnit }: Props): ReactNode
       center: { x: rulerX, y: projectTick(tick).y },
     })),
   ];
-  return figures
+  return tickLabels
     .filter(({ center }) => containsPoint(getViewportBounds(viewport), center))
     .map(({ tick, center }, index) => (
       <BoardText key={index} text={String(tick)} center={center} color={COLORS.textMuted} />

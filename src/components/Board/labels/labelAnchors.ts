@@ -44,7 +44,7 @@ export function listLabelCandidates(anchor: LabelAnchor, size: Size, camera: Cam
   );
   return SEGMENT_GAPS_PT.flatMap((gap) =>
     linePoints.flatMap((point) =>
-      [90, -90].map((turnDeg) => offsetLabel(point, bearingDeg + turnDeg, gap, size)),
+      [90, -90].map((offsetDeg) => offsetLabel(point, bearingDeg + offsetDeg, gap, size)),
     ),
   );
 }

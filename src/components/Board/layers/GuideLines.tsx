@@ -14,7 +14,7 @@ interface Props {
   guides: EdgeGuide[];
 }
 
-/** A dot marks the measured point. Each guide is its own layer, which needs only a sliver of a bitmap. */
+/** A dot marks the measured point. Each guide is its own layer, whose bitmap is only a few points wide. */
 export function GuideLines({ guides }: Props): ReactNode {
   const { camera } = useProjection();
   return guides.map((guide, index) => {

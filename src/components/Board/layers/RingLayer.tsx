@@ -62,14 +62,14 @@ interface Props {
 export function RingLayer({ board, units }: Props): ReactNode {
   const { camera } = useProjection();
   const draggedUnitId = useDraggedUnitId();
-  const restingUnits = units.filter((unit) => unit.id !== draggedUnitId);
+  const stationaryUnits = units.filter((unit) => unit.id !== draggedUnitId);
   const draggedUnit = units.find((unit) => unit.id === draggedUnitId);
 
   return (
     <>
-      {restingUnits.length > 0 && (
+      {stationaryUnits.length > 0 && (
         <SvgLayer bounds={toScreenBounds(getBoardBounds(board), camera)} strokeMarginPt={0}>
-          {restingUnits.map((unit) => (
+          {stationaryUnits.map((unit) => (
             <RingShapes key={unit.id} unit={unit} />
           ))}
         </SvgLayer>

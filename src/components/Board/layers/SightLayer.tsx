@@ -14,17 +14,17 @@ import { DragLine } from '../gestures/DragLine';
 
 interface DraggedProps {
   draggedUnit: Unit;
-  restingUnit: Unit;
+  stationaryUnit: Unit;
   terrain: TerrainPiece[];
 }
 
 /** One line that follows the drag. It re-renders only when the verdict changes. */
-function DraggedSightLine({ draggedUnit, restingUnit, terrain }: DraggedProps): ReactNode {
+function DraggedSightLine({ draggedUnit, stationaryUnit, terrain }: DraggedProps): ReactNode {
   const blockerIndex = buildBlockerIndex(terrain);
   const status = useDragState(
-    ({ point }) => checkLineOfSight(restingUnit, { ...draggedUnit, ...point }, blockerIndex).status,
+    ({ point }) => checkLineOfSight(stationaryUnit, { ...draggedUnit, ...point }, blockerIndex).status,
   );
-  return <DragLine start={restingUnit} color={SIGHT_COLORS[status]} />;
+  return <DragLine start={stationaryUnit} color={SIGHT_COLORS[status]} />;
 }
 
 interface Props {
@@ -39,9 +39,9 @@ export function SightLayer({ source, line, terrain }: Props): ReactNode {
   const draggedUnitId = useDraggedUnitId();
   const { target, status, segments, blockerIds } = line;
   if (draggedUnitId === source.id)
-    return <DraggedSightLine draggedUnit={source} restingUnit={target} terrain={terrain} />;
+    return <DraggedSightLine draggedUnit={source} stationaryUnit={target} terrain={terrain} />;
   if (draggedUnitId === target.id)
-    return <DraggedSightLine draggedUnit={target} restingUnit={source} terrain={terrain} />;
+    return <DraggedSightLine draggedUnit={target} stationaryUnit={source} terrain={terrain} />;
 
   const blockedSegments = segments.filter((segment) => segment.isBlocked);
   const clearSegments = segments.filter((segment) => !segment.isBlocked);

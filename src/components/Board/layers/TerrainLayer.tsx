@@ -5,18 +5,18 @@ import { toScreenBounds } from '@/domain/view/camera';
 
 import { ShapeNames } from '../labels/ShapeNames';
 import { useProjection } from '../ProjectionContext';
-import { TableShapes, type TableProps } from '../shapes/TableShapes';
+import { BoardBackground, type BackgroundProps } from '../shapes/BoardBackground';
 import { SvgLayer } from '../SvgLayer';
 
 /** The grid, zones, terrain and objectives as one drawing, redrawn only when they or the camera change. */
-export const TerrainLayer = memo(function TerrainLayer(table: TableProps): ReactNode {
+export const TerrainLayer = memo(function TerrainLayer(background: BackgroundProps): ReactNode {
   const { camera } = useProjection();
   return (
     <>
-      <SvgLayer bounds={toScreenBounds(getBoardBounds(table), camera)}>
-        <TableShapes {...table} camera={camera} />
+      <SvgLayer bounds={toScreenBounds(getBoardBounds(background), camera)}>
+        <BoardBackground {...background} camera={camera} />
       </SvgLayer>
-      <ShapeNames terrain={table.terrain} markers={table.markers} />
+      <ShapeNames terrain={background.terrain} markers={background.markers} />
     </>
   );
 });

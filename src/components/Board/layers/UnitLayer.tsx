@@ -7,16 +7,16 @@ import type { DisplayUnit } from '@/domain/preferences';
 import { isOverlapping } from '@/domain/rules/overlap';
 import { formatUnitName } from '@/i18n/formatText';
 
-import { GlidingView, type Glide } from './GlidingView';
+import { PathAnimationView, type MoveAnimation } from './PathAnimationView';
 import { UnitToken } from './UnitToken';
 
 interface Props {
   position: BoardPosition;
   displayUnit: DisplayUnit;
-  glide?: Glide;
+  moveAnimation?: MoveAnimation;
 }
 
-export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
+export function UnitLayer({ position, displayUnit, moveAnimation }: Props): ReactNode {
   const { units } = position;
   const unitsInDrawingOrder = [
     ...units.filter((unit) => unit.destroyed),
@@ -38,11 +38,11 @@ export function UnitLayer({ position, displayUnit, glide }: Props): ReactNode {
       />
     );
 
-    const path = glide?.pathsByUnitId.get(id);
-    return glide && path ? (
-      <GlidingView key={`${id}:${glide.key}`} path={path} durationMs={glide.durationMs}>
+    const path = moveAnimation?.pathsByUnitId.get(id);
+    return moveAnimation && path ? (
+      <PathAnimationView key={`${id}:${moveAnimation.key}`} path={path} durationMs={moveAnimation.durationMs}>
         {token}
-      </GlidingView>
+      </PathAnimationView>
     ) : (
       token
     );

@@ -31,12 +31,12 @@ interface Props extends TokenAppearance {
 }
 
 function createArrowPath(center: ScreenPoint, radius: number, facingDeg: number): string {
-  const foot = offsetByBearing(center, facingDeg, radius - 0.5);
+  const arrowBase = offsetByBearing(center, facingDeg, radius - 0.5);
   const length = clamp(radius * 0.45, ARROW_LENGTH_PT.min, ARROW_LENGTH_PT.max);
   return createPolygonPath([
-    offsetByBearing(foot, facingDeg, length),
-    offsetByBearing(foot, facingDeg + 90, length * 0.65),
-    offsetByBearing(foot, facingDeg - 90, length * 0.65),
+    offsetByBearing(arrowBase, facingDeg, length),
+    offsetByBearing(arrowBase, facingDeg + 90, length * 0.65),
+    offsetByBearing(arrowBase, facingDeg - 90, length * 0.65),
   ]);
 }
 

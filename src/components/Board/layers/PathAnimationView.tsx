@@ -8,7 +8,7 @@ import { subtractPoints, type Point } from '@/domain/geometry/point';
 import { useProjection } from '../ProjectionContext';
 
 /** The animation from one snapshot to the next. Each path ends where its unit is drawn. */
-export interface Glide {
+export interface MoveAnimation {
   /** A new value restarts the animation. */
   key: number;
   durationMs: number;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** On mount, moves `children` from the start of `path` to its end. Reduce Motion skips the animation. */
-export function GlidingView({ path, durationMs, children }: Props): ReactNode {
+export function PathAnimationView({ path, durationMs, children }: Props): ReactNode {
   const { scale } = useProjection().camera;
   const progress = useSharedValue(0);
 

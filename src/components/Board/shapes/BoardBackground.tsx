@@ -15,7 +15,7 @@ import { createLinePath, createPolygonPath } from '../svgPaths';
 const MAJOR_GRID_STEP_IN = 3;
 
 /** The parts of a board that do not move during play. */
-export interface TableProps extends Layout, BoardSize {
+export interface BackgroundProps extends Layout, BoardSize {
   showGrid: boolean;
   showTextures: boolean;
 }
@@ -31,7 +31,7 @@ function createGridPath({ widthIn, heightIn }: BoardSize, stepIn: number, camera
   return path;
 }
 
-const ScaledTable = memo(function ScaledTable({
+const ScaledBackground = memo(function ScaledBackground({
   widthIn,
   heightIn,
   terrain,
@@ -39,7 +39,7 @@ const ScaledTable = memo(function ScaledTable({
   showGrid,
   showTextures,
   scale,
-}: TableProps & { scale: number }): ReactNode {
+}: BackgroundProps & { scale: number }): ReactNode {
   const camera = useMemo(() => ({ scale, offsetX: 0, offsetY: 0 }), [scale]);
   const size = { widthIn, heightIn };
   const edgePath = createPolygonPath(getBoundsCorners(toScreenBounds(getBoardBounds(size), camera)));
@@ -66,10 +66,10 @@ const ScaledTable = memo(function ScaledTable({
 });
 
 /** The camera's offset is one transform, so that a pan changes no path. */
-export function TableShapes({ camera, ...table }: TableProps & { camera: Camera }): ReactNode {
+export function BoardBackground({ camera, ...background }: BackgroundProps & { camera: Camera }): ReactNode {
   return (
     <G transform={`translate(${camera.offsetX} ${camera.offsetY})`}>
-      <ScaledTable {...table} scale={camera.scale} />
+      <ScaledBackground {...background} scale={camera.scale} />
     </G>
   );
 }
