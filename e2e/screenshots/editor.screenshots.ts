@@ -41,6 +41,8 @@ test('units', async ({ app, t, samples: { game, plans }, captureScreen, openMenu
   await app.tapButton(t('common.delete'));
   await captureScreen('data-delete-unit');
   await app.tapButton(t('common.cancel'));
+  await app.tapButton(t('common.close'));
+  await captureScreen('data-unit-position');
   await app.tapButton(t('tools.unit'));
   await captureScreen('data-add-unit');
   await app.tapButton(t('copySide.title'));

@@ -1,4 +1,4 @@
-import { buildLongNotesDocument } from '@test/fixtures/documents';
+import { buildLongestGame } from '@test/fixtures/documents';
 import { LIMIT_BOARD } from '@test/support/boards';
 
 import { test } from './fixtures';
@@ -21,8 +21,8 @@ test('last step and last turn', async ({ app, t, samples: { game }, captureScree
   await captureScreen('play-turn-limit');
 });
 
-test('code over 2 MB', async ({ app, t, samples: { game }, captureScreen }) => {
-  await app.launchBoard(buildLongNotesDocument('long', game.board.name), '/export');
+test('code over 2 MB', async ({ app, t, captureScreen }) => {
+  await app.launchBoard(buildLongestGame(), '/export');
   await app
     .getText(t('export.tooLargeTitle'))
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));

@@ -34,7 +34,7 @@ export const ja: typeof en = {
     saveFailed:
       '保存できませんでした。変更は残っていて、自動で再試行します。端末の空き容量を確認してください。',
   },
-  tabs: { library: 'ライブラリ', matches: '対戦ログ', roster: 'ユニット一覧', settings: '設定' },
+  tabs: { library: 'ライブラリ', matches: '対戦ログ', roster: 'ユニット', settings: '設定' },
   shell: {
     crashTitle: 'エラーが発生しました',
     crashMessage: 'この画面で問題が起きました。保存済みの盤面に影響はありません。',
@@ -159,14 +159,14 @@ export const ja: typeof en = {
     threat: '脅威',
     checkMove: '移動チェック',
     rect: '四角形',
-    zone: '配置エリア',
+    zone: 'エリア',
     unit: 'ユニット',
   },
   shapes: { rect: '四角形', circle: '円形', polygon: '多角形', cone: '扇形', objective: '目標' },
   editor: {
     terrainCount: '地形{{pieceCount}}',
     idleTitle: '盤面を作る',
-    idleHint: 'タップして編集できます',
+    idleHint: 'タップして編集',
     emptyHint: '下のツールで地形やユニットを追加します',
     notVersioned: '地形と性能の変更は過去の記録にも反映されます',
     shapeList: '地形とマーカーの一覧',
@@ -175,8 +175,8 @@ export const ja: typeof en = {
     collapse: '寸法を隠す',
     expand: '寸法を表示',
     measurements: {
-      left: '左から',
-      top: '上から',
+      left: '左端',
+      top: '上端',
       width: '幅',
       depth: '奥行',
       angle: '角度',
@@ -467,12 +467,12 @@ export const ja: typeof en = {
   import: {
     title: 'インポート',
     paste: '貼り付け',
-    chooseFile: 'ファイル選択',
+    chooseFile: 'ファイル',
     code: '盤面コード',
     clear: 'クリア',
     emptyTitle: '盤面を受け取る',
     emptyMessage: '盤面コードを貼り付けるか、.txtファイルやSortieでエクスポートした画像を選びます。',
-    neverOverwrites: '新しく追加されます。上書きはされません。',
+    neverOverwrites: '上書きせず、新しく追加します。',
     clipboardEmpty: '貼り付ける内容がありません。コードをコピーし、確認が出たら許可してください。',
     readFailed: '読み込めませんでした。もう一度試してください。',
     errorTitles: {

@@ -74,5 +74,5 @@ export function MatchDetailScreen({ editor }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
 });

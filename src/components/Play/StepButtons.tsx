@@ -56,6 +56,6 @@ export function StepButtons({ playState }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginTop: 2 },
-  endTurn: { flex: 5 },
-  endStep: { flex: 6 },
+  endTurn: { flex: 5, paddingHorizontal: 0 },
+  endStep: { flex: 6, paddingHorizontal: 0 },
 });

@@ -48,7 +48,7 @@ export function BoardHeader({
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="counter" {...FITTED_LINE}>
+        <AppText variant="counter" {...FITTED_LINE} minimumFontScale={0.65}>
           {counters}
         </AppText>
       </View>

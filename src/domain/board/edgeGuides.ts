@@ -3,6 +3,7 @@ import type { BoardPosition, BoardSize } from './types';
 import { getBoundsCenter, getPointBounds } from '../geometry/bounds';
 import { getOutline, type Outline } from '../geometry/outline';
 import type { Point } from '../geometry/point';
+import { listCorners } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 
 /** A measurement from a table edge (`start`) to a shape (`end`). */
@@ -43,7 +44,7 @@ export function getLayoutGuides(position: BoardPosition): EdgeGuide[] {
     const outline = getOutline(shape.geometry);
     if (outline.kind === 'circle' || !getZoneSide(shape.role)) return getEdgeGuides(outline, position.board);
     // A zone is marked out on the table and not put down as a piece, so each of its corners is measured.
-    return outline.vertices.flatMap((vertex) =>
+    return listCorners(outline.vertices).flatMap((vertex) =>
       getEdgeGuides({ kind: 'polygon', vertices: [vertex] }, position.board),
     );
   });

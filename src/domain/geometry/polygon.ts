@@ -1,5 +1,16 @@
-import { TOLERANCE_IN, type Point } from './point';
+import { measureBearing, normalizeAngle, TOLERANCE_IN, type Point } from './point';
 import { doSegmentsIntersect, getRingEdges, measureDistanceToSegment, type Segment } from './segment';
+
+const MIN_CORNER_ANGLE_DEG = 25;
+
+/** Returns the `vertices` at which the outline turns sharply, leaving out those that only trace a curve. */
+export function listCorners(vertices: Point[]): Point[] {
+  const bearings = getRingEdges(vertices).map(({ start, end }) => measureBearing(start, end));
+  return vertices.filter((_, index) => {
+    const angleDeg = normalizeAngle(bearings[index] - bearings[(index || bearings.length) - 1]);
+    return Math.min(angleDeg, 360 - angleDeg) >= MIN_CORNER_ANGLE_DEG;
+  });
+}
 
 /** Returns whether `second`, which starts where `first` ends, runs back along it. */
 function doEdgesOverlap(first: Segment, second: Segment): boolean {

@@ -1,6 +1,13 @@
 import { getEdgeGuides, getLayoutGuides } from '@/domain/board/edgeGuides';
 import { getOutline } from '@/domain/geometry/outline';
-import { buildCircle, buildDocument, buildMarker, buildRect, buildTerrainPiece } from '@test/builders';
+import {
+  buildCircle,
+  buildDocument,
+  buildMarker,
+  buildPolygon,
+  buildRect,
+  buildTerrainPiece,
+} from '@test/builders';
 
 const BOARD = { widthIn: 36, heightIn: 48 };
 
@@ -25,6 +32,13 @@ describe('getEdgeGuides', () => {
 });
 
 describe('getLayoutGuides', () => {
+  it('does not measure a vertex on the curve of a zone', () => {
+    const geometry = buildPolygon([0, 31], [18, 30], [36, 31], [36, 36], [0, 36]);
+    const document = buildDocument({ markers: [buildMarker({ type: 'deployA', geometry })] });
+
+    expect(getLayoutGuides(document).map(({ distanceIn }) => distanceIn)).toEqual([5, 5]);
+  });
+
   it('measures the depth of an edge zone at both of its inner corners', () => {
     const document = buildDocument({
       markers: [buildMarker({ type: 'deployA', geometry: buildRect(0, 31, 36, 36) })],

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { COLORS, SIDE_COLORS } from '@/constants/designTokens';
 import { getShapes, getZoneSide, type BoardShape, type Layout } from '@/domain/board/shapes';
+import type { TerrainPiece } from '@/domain/board/types';
 import { getBoundsCenter, getBoundsCorners } from '@/domain/geometry/bounds';
-import { getOutline, getOutlineBounds, measureDepthInOutline } from '@/domain/geometry/outline';
+import { getOutline, getOutlineBounds, getPivot, measureDepthInOutline } from '@/domain/geometry/outline';
 import { toBoardPoint, toScreenBounds, type Camera, type ScreenPoint } from '@/domain/view/camera';
 import { getShapeName } from '@/i18n/formatText';
 
@@ -41,10 +42,17 @@ function findNameCenter(shape: BoardShape, text: string, camera: Camera): Screen
 export function ShapeNames({ terrain, markers }: Layout): ReactNode {
   const { t } = useTranslation();
   const { camera } = useProjection();
-  const standingTerrain = terrain.filter((piece) => !piece.destroyed);
+  const objectiveCenters = markers
+    .filter((marker) => marker.type === 'objective')
+    .map((marker) => getPivot(marker.geometry));
+  const holdsObjective = (piece: TerrainPiece): boolean => {
+    const outline = getOutline(piece);
+    return objectiveCenters.some((center) => measureDepthInOutline(center, outline) > 0);
+  };
+  const namedTerrain = terrain.filter((piece) => !piece.destroyed && !holdsObjective(piece));
   const zones = markers.filter((marker) => marker.type !== 'objective');
 
-  return getShapes({ terrain: standingTerrain, markers: zones }).map((shape) => {
+  return getShapes({ terrain: namedTerrain, markers: zones }).map((shape) => {
     const side = getZoneSide(shape.role);
     const text = side ? shape.label || getShapeName(shape, t).toUpperCase() : shape.label;
     const center = text ? findNameCenter(shape, text, camera) : undefined;

@@ -40,6 +40,11 @@ function createArrowPath(center: ScreenPoint, radius: number, facingDeg: number)
   ]);
 }
 
+/** The size follows `bodyRadius`, and shrinks where `text` would be wider than the body. */
+function getBadgeFontSize(text: string, bodyRadius: number): number {
+  return Math.min(clamp(bodyRadius * 0.8, 11, 22), (2.4 * bodyRadius) / Math.max(1, text.length));
+}
+
 /** Side A is solid and side B is outlined, so that colour is not the only difference. */
 export function TokenShape({
   center,
@@ -77,7 +82,7 @@ export function TokenShape({
 
   const isSolid = side === 'A';
   const text = type === 'mech' && bodyRadius >= MIN_FULL_BADGE_RADIUS_PT ? badge : badge?.slice(1);
-  const fontSize = clamp(bodyRadius * 0.8, 11, 22);
+  const fontSize = getBadgeFontSize(text ?? '', bodyRadius);
   return (
     <>
       <Circle {...base} fill={COLORS.board} fillOpacity={0.9} stroke={color} strokeWidth={1.5} />
