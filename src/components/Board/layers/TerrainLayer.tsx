@@ -16,7 +16,7 @@ export const TerrainLayer = memo(function TerrainLayer(background: BackgroundPro
       <SvgLayer bounds={toScreenBounds(getBoardBounds(background), camera)}>
         <BoardBackground {...background} camera={camera} />
       </SvgLayer>
-      <ShapeNames terrain={background.terrain} markers={background.markers} />
+      <ShapeNames {...background} />
     </>
   );
 });
